@@ -1,0 +1,11 @@
+// The rules. Their zod schemas are in schemas.js, so that the app can launch without loading zod.
+export * from './src/dates.js';
+export * from './src/dayView.js';
+export * from './src/limits.js';
+export * from './src/money.js';
+export * from './src/opChecks.js';
+export * from './src/plan.js';
+export * from './src/planChecks.js';
+export * from './src/progress.js';
+export * from './src/records.js';
+export * from './src/typed.js';
