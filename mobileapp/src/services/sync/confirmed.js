@@ -1,0 +1,147 @@
+import { recordKey, winningRecord } from '@coachplan/domain';
+import { createQueue } from '../tasks.js';
+import { groupByShelf, monthOfShelf, SHELF_PREFIX } from './shelves.js';
+
+// A stored shelf is { records, partial?, stampFloor? }. A partial one was emptied to make room, or was
+// damaged, and must be fetched again. `stampFloor` is the greatest stamp that it used to hold.
+
+/** Merges into a Map by key, and says whether anything changed. */
+export function mergeInto(byKey, records) {
+  let changed = false;
+  for (const record of records) {
+    const key = recordKey(record);
+    if (winningRecord(byKey.get(key), record) !== record || byKey.get(key) === record) continue;
+    byKey.set(key, record);
+    changed = true;
+  }
+  return changed;
+}
+
+export const greatestStamp = (stamps) => stamps.reduce((a, b) => (b > a ? b : a), '');
+
+/** The records that the server has confirmed: all of them in storage, and the loaded shelves in memory. */
+export function createConfirmed({ storage, lock, withRoom, onChange, onUnreadable }) {
+  const loaded = new Map();
+  const inTurn = createQueue();
+  const alone = (task) => inTurn(() => lock(task));
+
+  async function readMany(shelves) {
+    const damaged = new Set();
+    const values = await storage.getMany(shelves, (shelf) => damaged.add(shelf));
+    return values.map((value, at) => {
+      const isDamaged = damaged.has(shelves[at]) || (value !== null && !Array.isArray(value.records));
+      if (isDamaged) onUnreadable();
+      const {
+        records = [],
+        partial = false,
+        stampFloor = '',
+      } = isDamaged ? { partial: true } : (value ?? {});
+      return { byKey: new Map(records.map((record) => [recordKey(record), record])), partial, stampFloor };
+    });
+  }
+
+  const read = async (shelf) => (await readMany([shelf]))[0];
+
+  const save = (shelf, { byKey, partial, stampFloor }) =>
+    storage.set(shelf, { records: [...byKey.values()], ...(partial && { partial, stampFloor }) });
+
+  function show(shelf, records, { whole = false } = {}) {
+    const held = loaded.get(shelf);
+    if (!held) return;
+    const completed = whole && held.partial;
+    if (completed) held.partial = false;
+    if (mergeInto(held.byKey, records) || completed) onChange([shelf]);
+  }
+
+  // Storage is read again each time, since another tab may have written to it.
+  const store = (shelf, records, whole) =>
+    alone(async () => {
+      const stored = await read(shelf);
+      const changed = mergeInto(stored.byKey, records) || (whole && stored.partial);
+      if (whole) stored.partial = false;
+      if (changed) await save(shelf, stored);
+      show(shelf, stored.byKey.values(), { whole });
+    });
+
+  async function mergeShelf(shelf, records, { whole = false } = {}) {
+    try {
+      await withRoom(() => store(shelf, records, whole));
+    } catch (error) {
+      await inTurn(() => show(shelf, records, { whole }));
+      throw error;
+    }
+  }
+
+  return {
+    shelf: (shelf) => loaded.get(shelf),
+    loadedShelves: () => [...loaded.keys()],
+    storedShelves: (prefix = SHELF_PREFIX) => storage.keys(prefix),
+
+    async load(shelves) {
+      if (shelves.every((shelf) => loaded.has(shelf))) return;
+      await inTurn(async () => {
+        const missing = [...new Set(shelves)].filter((shelf) => !loaded.has(shelf));
+        (await readMany(missing)).forEach((stored, at) => loaded.set(missing[at], stored));
+        onChange(missing);
+      });
+    },
+
+    /** Stores the winners. What can't be stored is still shown, and then this rejects. */
+    async merge(records) {
+      const merges = Array.from(groupByShelf(records), ([shelf, group]) => mergeShelf(shelf, group));
+      const failure = (await Promise.allSettled(merges)).find(({ status }) => status === 'rejected');
+      if (failure) throw failure.reason;
+    },
+
+    /** `records` are all that the server has for this shelf. */
+    refill: (shelf, records) => mergeShelf(shelf, records, { whole: true }),
+
+    /** Takes in what another tab stored, and puts back anything that its write ran over. */
+    async reread(shelf) {
+      if (loaded.has(shelf)) await store(shelf, [...loaded.get(shelf).byKey.values()], false);
+    },
+
+    /** All that this phone holds on a shelf, loaded or not. */
+    recordsOn: (shelf) =>
+      inTurn(async () => {
+        const { byKey } = await read(shelf);
+        mergeInto(byKey, loaded.get(shelf)?.byKey.values() ?? []);
+        return [...byKey.values()];
+      }),
+
+    /** Drops records that turn out not to be on the server. */
+    forget: (shelf, records) =>
+      alone(async () => {
+        const drop = ({ byKey }) => {
+          for (const record of records) {
+            const key = recordKey(record);
+            if (winningRecord(record, byKey.get(key)) === record) byKey.delete(key);
+          }
+        };
+        const stored = await read(shelf);
+        drop(stored);
+        await save(shelf, stored);
+        if (!loaded.has(shelf)) return;
+        drop(loaded.get(shelf));
+        onChange([shelf]);
+      }),
+
+    /** Empties the oldest stored shelf before a month. False when there is none left to empty. */
+    evictOldest: (beforeMonth) =>
+      alone(async () => {
+        const old = (await storage.keys(SHELF_PREFIX)).filter((shelf) => monthOfShelf(shelf) < beforeMonth);
+        for (const shelf of old.sort((a, b) => (monthOfShelf(a) < monthOfShelf(b) ? -1 : 1))) {
+          const { byKey, stampFloor } = await read(shelf);
+          if (byKey.size === 0) continue;
+          const stamps = Array.from(byKey.values(), (record) => record.payload.updatedAt);
+          await save(shelf, {
+            byKey: new Map(),
+            partial: true,
+            stampFloor: greatestStamp([stampFloor, ...stamps]),
+          });
+          return true;
+        }
+        return false;
+      }),
+  };
+}

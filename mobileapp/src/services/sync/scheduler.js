@@ -1,0 +1,84 @@
+import { createBackoff } from './backoff.js';
+import { Interrupted } from './connection.js';
+
+// A Wi-Fi login page answers 200 too, but with HTML.
+const isOurHealth = (data) => typeof data === 'object' && data !== null;
+
+const isWaitingAgain = ({ state, attempts }) => state === 'waiting' && attempts > 0;
+
+/** Decides when to talk to the server. Whatever fails is tried again by itself, until a whole round works. */
+export function createScheduler({ clock, connection, outbox, flusher, feed, planCache, history }) {
+  const backoff = createBackoff(clock, recover);
+  let failures = 0;
+  // While the server is in trouble, each tick must not spend an attempt of the ticks before it.
+  let isHoldingBack = false;
+
+  /** Resolves to whether the work finished. */
+  async function attempt(work) {
+    try {
+      await work();
+      return true;
+    } catch (error) {
+      failures += 1;
+      const offline = error instanceof Interrupted && error.outcome.kind === 'offline';
+      if (!connection.isClosed()) backoff.schedule({ offline });
+      return false;
+    }
+  }
+
+  const flush = (options) =>
+    attempt(async () => {
+      try {
+        await flusher.flush(options);
+        isHoldingBack = false;
+      } catch (error) {
+        isHoldingBack = error.outcome?.kind === 'trouble' && outbox.entries().some(isWaitingAgain);
+        throw error;
+      }
+    });
+
+  const pull = () =>
+    attempt(async () => {
+      await feed.pull();
+      await history.complete();
+    });
+
+  const refreshPlan = (options) =>
+    attempt(async () => {
+      const isNewPlan = await planCache.refresh(options);
+      await history.complete();
+      if (isNewPlan) await history.dropUnusedPlans();
+    });
+
+  async function round() {
+    const failuresBefore = failures;
+    await Promise.all([flush({ includeFailed: true }), pull(), refreshPlan()]);
+    const isClean = failures === failuresBefore;
+    if (isClean) backoff.reset();
+    return isClean;
+  }
+
+  // One cheap request shows whether a whole round is worth it: a probe, or the writes that
+  // still have attempts to spend.
+  async function recover() {
+    const probe = () => attempt(() => connection.get('/health', {}, isOurHealth));
+    if (await (isHoldingBack && outbox.entries().some(isWaitingAgain) ? flush() : probe())) await round();
+  }
+
+  return {
+    attempt,
+    flush,
+    pull,
+    refreshPlan,
+    wake() {
+      backoff.reset();
+      return round();
+    },
+    afterWrite() {
+      if (!isHoldingBack) flush();
+    },
+    /** Gives another tab the time to send its own writes. */
+    flushLater: () => backoff.schedule(),
+    stop: backoff.reset,
+  };
+}
