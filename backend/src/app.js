@@ -1,0 +1,48 @@
+import { LIMITS } from '@coachplan/domain';
+import compression from 'compression';
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { notFound } from './errors.js';
+import { errorHandler } from './middleware/errorHandler.js';
+import { storeGate } from './middleware/storeGate.js';
+import { accountRoutes } from './modules/account/account.routes.js';
+import { authRoutes } from './modules/auth/auth.routes.js';
+import { linksRoutes } from './modules/links/links.routes.js';
+import { logsRoutes } from './modules/logs/logs.routes.js';
+import { plansRoutes } from './modules/plans/plans.routes.js';
+import { rosterRoutes } from './modules/roster/roster.routes.js';
+
+// Each takes the settings and gives a router whose routes have their full paths and their own guards.
+const MODULES = [
+  // The busiest come first.
+  logsRoutes,
+  plansRoutes,
+  authRoutes,
+  accountRoutes,
+  linksRoutes,
+  rosterRoutes,
+];
+
+function neverCached(_req, res, next) {
+  res.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
+export function buildApp(settings) {
+  const app = express();
+  app.set('trust proxy', settings.trustProxy);
+  app.set('etag', false);
+  app.disable('x-powered-by');
+
+  // Any origin may call: access rests on the bearer token, and there are no cookies.
+  app.use(helmet(), cors({ exposedHeaders: ['Retry-After'], maxAge: 7200 }), compression(), neverCached);
+  app.use(express.json({ limit: LIMITS.bodyBytes }), storeGate);
+
+  app.get('/health', (_req, res) => res.json({ status: 'ok' }));
+  for (const routes of MODULES) app.use(routes(settings));
+
+  app.use((_req, _res, next) => next(notFound()));
+  app.use(errorHandler);
+  return app;
+}

@@ -1,0 +1,32 @@
+import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
+import { ApiError } from '../errors.js';
+import { RateLimitStore } from './rateLimitStore.js';
+
+const WINDOW_MS = 15 * 60_000;
+
+export const byAddress = (req) => ipKeyGenerator(req.ip ?? '');
+export const byUser = (req) => req.user.id;
+export const byEmail = (req) => req.input.email;
+
+/**
+ * Allows `limit` requests in 15 minutes for each `key(req)`. `what` names them in the refusal.
+ * With `onlyStatus`, only answers of that status count.
+ */
+export function limitRate(settings, { name, what, limit, key, onlyStatus }) {
+  return rateLimit({
+    windowMs: WINDOW_MS,
+    limit: Math.ceil(limit * settings.rateLimitScale),
+    store: new RateLimitStore(name),
+    keyGenerator: key,
+    skipSuccessfulRequests: onlyStatus !== undefined,
+    requestWasSuccessful: (_req, res) => res.statusCode !== onlyStatus,
+    legacyHeaders: false,
+    handler(req, res, next) {
+      const seconds = Math.max(1, Math.ceil((req.rateLimit.resetTime - Date.now()) / 1000));
+      const minutes = Math.ceil(seconds / 60);
+      res.set('Retry-After', String(seconds));
+      const message = `Too many ${what}. Try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}`;
+      next(new ApiError(429, 'rate_limited', message));
+    },
+  });
+}

@@ -1,0 +1,44 @@
+import { createHash } from 'node:crypto';
+import { defineModel } from '../store/defineModel.js';
+
+const RateCount = defineModel('ratecounts', { hits: Number, resetAt: Date }, [
+  [{ resetAt: 1 }, { expireAfterSeconds: 0 }],
+]);
+
+/** A fixed-window store for express-rate-limit that all processes share. */
+export class RateLimitStore {
+  constructor(name) {
+    this.prefix = `${name}:`;
+  }
+
+  init({ windowMs }) {
+    this.windowMs = windowMs;
+  }
+
+  // Hashed, so that no email or address is kept.
+  filterFor(key) {
+    return { _id: this.prefix + createHash('sha256').update(key).digest('base64url') };
+  }
+
+  async increment(key) {
+    const now = new Date();
+    const ifOpen = (kept, fresh) => ({ $cond: [{ $gt: ['$resetAt', now] }, kept, fresh] });
+    const next = {
+      hits: ifOpen({ $add: ['$hits', 1] }, 1),
+      resetAt: ifOpen('$resetAt', new Date(+now + this.windowMs)),
+    };
+    const options = { upsert: true, returnDocument: 'after' };
+    const count = await RateCount.collection.findOneAndUpdate(this.filterFor(key), [{ $set: next }], options);
+    return { totalHits: count.hits, resetTime: count.resetAt };
+  }
+
+  // This runs after the answer has gone, with nobody to tell. A failure leaves one try too many counted.
+  async decrement(key) {
+    const filter = { ...this.filterFor(key), hits: { $gt: 0 } };
+    await RateCount.updateOne(filter, { $inc: { hits: -1 } }).catch(() => {});
+  }
+
+  async resetKey(key) {
+    await RateCount.deleteOne(this.filterFor(key));
+  }
+}

@@ -1,0 +1,21 @@
+import { defineModel } from '../../store/defineModel.js';
+
+export const User = defineModel(
+  'users',
+  {
+    email: String,
+    passwordHash: String,
+    role: { type: String, enum: ['client', 'pro'] },
+    displayName: String,
+    timeZone: String,
+    createdAt: Date,
+    deletedAt: Date,
+    // The number of the client's newest change, and when their app last changed and last asked anything.
+    changeCount: Number,
+    lastActivityAt: Date,
+    lastSyncedAt: Date,
+    // Raised only to make transactions about this user conflict.
+    holds: Number,
+  },
+  [[{ email: 1 }, { unique: true, sparse: true }]],
+);

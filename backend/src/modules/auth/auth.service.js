@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { LIMITS, byteLength } from '@coachplan/domain';
+import bcrypt from 'bcrypt';
+import { ApiError, accountDeleted, unauthorized } from '../../errors.js';
+import { disconnectSignIn, disconnectUser } from '../../realtime/hub.js';
+import { coalesce } from '../../store/coalesce.js';
+import { findByIds } from '../../store/defineModel.js';
+import { createUser, publicUser, userByEmail, usersByIds } from '../account/account.service.js';
+import { SignIn } from './auth.model.js';
+import { readToken, signToken } from './tokens.js';
+
+const DAY_MS = 86_400_000;
+const SIGN_IN_LIFE_MS = 180 * DAY_MS;
+const BCRYPT_COST = 10;
+
+// Checked when there is no real hash, so that an unknown email takes as long as a wrong password.
+const DECOY_HASH = `${bcrypt.genSaltSync(BCRYPT_COST)}${'.'.repeat(31)}`;
+
+export const hashPassword = (password) => bcrypt.hash(password, BCRYPT_COST);
+
+async function storeSignIn(user) {
+  const signInId = randomUUID();
+  await SignIn.create({ _id: signInId, userId: user.id, expiresAt: Date.now() + SIGN_IN_LIFE_MS });
+  return { signInId, token: signToken({ userId: user.id, signInId }) };
+}
+
+/** Signs in a user whose identity is already proven: { token, user }. */
+export const startSignIn = async (user) => ({
+  token: (await storeSignIn(user)).token,
+  user: publicUser(user),
+});
+
+export async function signUp({ email, password, displayName }) {
+  return startSignIn(await createUser({ email, displayName, passwordHash: await hashPassword(password) }));
+}
+
+export async function signInWithPassword({ email, password }) {
+  const refusal = () => new ApiError(401, 'bad_credentials', 'Wrong email or password');
+  const user = await userByEmail(email);
+  const matches = await bcrypt.compare(password, user?.passwordHash ?? DECOY_HASH);
+  // bcrypt reads only the first 72 bytes.
+  if (!matches || byteLength(password) > LIMITS.passwordMaxBytes) throw refusal();
+
+  const { signInId, token } = await storeSignIn(user);
+  // A reset or a deletion during the slow check above couldn't have revoked this sign-in.
+  if ((await userByEmail(email))?.passwordHash !== user.passwordHash) {
+    await revokeSignIn(signInId);
+    throw refusal();
+  }
+  return { token, user: publicUser(user) };
+}
+
+export async function revokeSignIn(signInId) {
+  await SignIn.deleteOne({ _id: signInId });
+  disconnectSignIn(signInId);
+}
+
+export async function revokeSignInsOf(userId) {
+  await SignIn.deleteMany({ userId });
+  disconnectUser(userId);
+}
+
+const lookUp = coalesce((claims) =>
+  Promise.all([
+    usersByIds(claims.map(({ userId }) => userId)),
+    findByIds(
+      SignIn,
+      claims.map(({ signInId }) => signInId),
+      { projection: { expiresAt: 1 } },
+    ),
+  ]),
+);
+
+/** Whose token this is, as { user, signInId }. Using a sign-in renews it, at most once a day. */
+export async function authenticate(token) {
+  const claim = readToken(token);
+  if (!claim) throw unauthorized();
+  const [users, signIns] = await lookUp(claim);
+  const user = users.get(claim.userId);
+  if (user?.deletedAt) throw accountDeleted();
+
+  const now = Date.now();
+  const signIn = signIns.get(claim.signInId);
+  if (!user || !signIn || signIn.expiresAt <= now) throw unauthorized();
+  if (signIn.expiresAt - now < SIGN_IN_LIFE_MS - DAY_MS) {
+    await SignIn.updateOne({ _id: claim.signInId }, { expiresAt: now + SIGN_IN_LIFE_MS });
+  }
+  return { user, signInId: claim.signInId };
+}

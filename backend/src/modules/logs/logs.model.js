@@ -1,0 +1,31 @@
+import { recordKey } from '@coachplan/domain';
+import { defineModel } from '../../store/defineModel.js';
+
+/** One record of a client's, tombstones included. `change` is its place in that client's feed. */
+export const LogRecord = defineModel(
+  'records',
+  {
+    clientId: String,
+    change: Number,
+    storedAt: Date,
+    table: String,
+    opId: String,
+    deleted: Boolean,
+    payload: Object,
+  },
+  [[{ clientId: 1, change: 1 }]],
+);
+
+// The id starts with the client and the date, so the `_id` index also serves ranges of dates.
+// It is made well-formed because the database would mend a lone surrogate, and the id then differ.
+export const recordId = (clientId, record) =>
+  `${clientId}|${record.payload.date ?? ''}|${recordKey(record)}`.toWellFormed();
+
+/** A filter for a client's dated records, both ends included. */
+export const inDates = (clientId, from = '0', to = '9999-12-31') => ({
+  _id: { $gte: `${clientId}|${from}`, $lt: `${clientId}|${to}|~` },
+});
+
+export const RECORD_FIELDS = { _id: 0, table: 1, opId: 1, deleted: 1, payload: 1 };
+
+export const toRecord = ({ table, opId, deleted, payload }) => ({ table, opId, deleted, payload });

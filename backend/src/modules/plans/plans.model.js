@@ -1,0 +1,37 @@
+import { defineModel } from '../../store/defineModel.js';
+
+// A plan's `content` is what the professional wrote, as JSON text, so that it is served without parsing.
+
+export const draftId = ({ proId, clientId }) => `${proId}|${clientId}`;
+
+export const Draft = defineModel(
+  'drafts',
+  { proId: String, clientId: String, revision: Number, content: String },
+  [[{ proId: 1 }], [{ clientId: 1 }]],
+);
+
+export const planId = (clientId, version) => `${clientId}|${version}`;
+
+/** A published version. It never changes. `outline` holds just the ids and weekdays that progress needs. */
+export const Plan = defineModel('plans', { clientId: String, content: String, outline: String }, [
+  [{ clientId: 1 }],
+]);
+
+/** A client's versions, oldest first, under the client's id. Who wrote each is said only here. */
+export const PlanList = defineModel(
+  'planlists',
+  {
+    versions: [
+      {
+        _id: false,
+        id: String,
+        version: Number,
+        proId: String,
+        revision: Number,
+        publishedAt: Date,
+        effectiveFrom: String,
+      },
+    ],
+  },
+  [[{ 'versions.proId': 1 }]],
+);

@@ -1,0 +1,78 @@
+// Reading published plans. A "listing" is one entry of a client's list of versions.
+import { LRUCache } from 'lru-cache';
+import { coalesce } from '../../store/coalesce.js';
+import { findByIds } from '../../store/defineModel.js';
+import { Plan, PlanList, planId } from './plans.model.js';
+
+// In characters of JSON. A parsed plan and its index take a few times that.
+const CACHE_SIZE = 8_000_000;
+const CACHE_LIFE_MS = 3_600_000;
+
+const lookUpLists = coalesce((clientIds) => findByIds(PlanList, clientIds));
+
+export const listingsOf = async (clientId) => (await lookUpLists(clientId)).get(clientId)?.versions ?? [];
+
+export const listingsBy = async ({ proId, clientId }) =>
+  (await listingsOf(clientId)).filter((listing) => listing.proId === proId);
+
+const lookUpContents = coalesce((ids) => findByIds(Plan, ids, { projection: { content: 1 } }), {
+  maxWeight: 32,
+});
+
+// Within an epoch, a client's version number always means the same content.
+const contents = new LRUCache({
+  maxSize: CACHE_SIZE,
+  sizeCalculation: ({ json }) => json.length,
+  ttl: CACHE_LIFE_MS,
+  ttlAutopurge: true,
+});
+
+async function contentOf(epoch, clientId, version) {
+  const id = planId(clientId, version);
+  const key = `${epoch}|${id}`;
+  if (contents.has(key)) return contents.get(key);
+  const stored = (await lookUpContents(id)).get(id);
+  if (!stored) return undefined;
+  const content = { json: stored.content, parsed: null };
+  contents.set(key, content);
+  return content;
+}
+
+/** The day types of one of the client's versions, or undefined. Callers share it, and must not change it. */
+export async function planOf(epoch, clientId, version) {
+  const content = await contentOf(epoch, clientId, version);
+  return content && (content.parsed ??= JSON.parse(content.json));
+}
+
+/** A published plan as the API gives it, as JSON text. */
+export async function planJson(epoch, clientId, { id, proId = null, version, publishedAt, effectiveFrom }) {
+  const content = await contentOf(epoch, clientId, version);
+  if (!content) return 'null';
+  const head = JSON.stringify({ id, clientId, proId, version, publishedAt, effectiveFrom });
+  return `${head.slice(0, -1)},${content.json.slice(1)}`;
+}
+
+/**
+ * For many clients in one query, a Map from each to
+ *   recent       their listings that took effect on `fromDate` or later, and the one before those
+ *   foreignUpTo  their newest version that `proId` didn't write, or 0
+ */
+export async function recentListings(proId, clientIds, fromDate) {
+  const where = (cond) => ({ $filter: { input: '$versions', cond } });
+  const recentCount = { $size: where({ $gte: ['$$this.effectiveFrom', fromDate] }) };
+  const projection = {
+    recent: { $slice: ['$versions', { $subtract: [-1, recentCount] }] },
+    foreign: { $last: where({ $ne: ['$$this.proId', proId] }) },
+  };
+  const lists = await findByIds(PlanList, clientIds, { projection });
+  const summary = ({ recent = [], foreign } = {}) => ({ recent, foreignUpTo: foreign?.version ?? 0 });
+  return new Map(clientIds.map((id) => [id, summary(lists.get(id))]));
+}
+
+/** Reads the outlines of [{ clientId, version }] in one query. Gives `(clientId, version) => outline`. */
+export async function readOutlines(wanted) {
+  const ids = wanted.map(({ clientId, version }) => planId(clientId, version));
+  const stored = await findByIds(Plan, ids, { projection: { outline: 1 } });
+  const outlines = new Map(Array.from(stored, ([id, { outline }]) => [id, JSON.parse(outline)]));
+  return (clientId, version) => outlines.get(planId(clientId, version));
+}

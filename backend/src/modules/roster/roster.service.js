@@ -1,0 +1,108 @@
+// What a professional sees of their clients. The number of queries doesn't depend on how many there are.
+import { addDays, datesBetween, periodProgress, recordsByDate, versionsNeeded } from '@coachplan/domain';
+import { notFound } from '../../errors.js';
+import { todayOf, userById, usersByIds } from '../account/account.service.js';
+import { activeLinksOfUser } from '../links/links.service.js';
+import { clientsWithIntake, firstVisibleDate, intakeOf, progressRecords } from '../logs/logs.service.js';
+import { listingsBy, readOutlines, recentListings } from '../plans/plans.service.js';
+
+const WEEK_DAYS = 7;
+
+const isLive = (user) => Boolean(user) && !user.deletedAt;
+
+const clientSummary = (link, user, now) => ({
+  id: user.id,
+  displayName: user.displayName,
+  linkId: link.id,
+  today: todayOf(user, now),
+  lastActivityAt: user.lastActivityAt ?? null,
+  lastSyncedAt: user.lastSyncedAt ?? null,
+});
+
+/**
+ * The professional's versions since anyone else's, and the client's last seven dates from when the
+ * first of them applied. A plan left from an earlier link applies again from the day of this one.
+ */
+function currentRun(link, user, listings, now) {
+  const versions = listings.slice(listings.findLastIndex(({ proId }) => proId !== link.proId) + 1);
+  if (versions.length === 0) return { versions, dates: [] };
+  const today = todayOf(user, now);
+  const starts = [addDays(today, 1 - WEEK_DAYS), versions[0].effectiveFrom, todayOf(user, link.createdAt)];
+  return { versions, dates: datesBetween(starts.sort().at(-1), today) };
+}
+
+/** Adds each client's `week` from the same function that Today and Logs use. */
+async function withWeeks(clients) {
+  const periods = clients
+    .filter(({ dates }) => dates.length > 0)
+    .map(({ row, dates }) => ({ clientId: row.id, from: dates[0], to: dates.at(-1) }));
+  const records = await progressRecords(periods);
+
+  const histories = clients.map(({ row, versions, foreignUpTo }) => {
+    const own = (records.get(row.id) ?? []).filter(({ payload }) => payload.planVersion > foreignUpTo);
+    const byDate = recordsByDate(own);
+    return { today: row.today, versions, recordsOn: (date) => byDate.get(date) };
+  });
+  const outlineOf = await readOutlines(
+    clients.flatMap(({ row, dates }, at) =>
+      versionsNeeded(histories[at], dates).map((version) => ({ clientId: row.id, version })),
+    ),
+  );
+  return clients.map(({ row, dates }, at) => {
+    const planOf = (version) => outlineOf(row.id, version);
+    const { done, total } = periodProgress({ ...histories[at], planOf }, dates);
+    return { ...row, week: { done, total } };
+  });
+}
+
+/** In order of name. */
+export async function clientsOf(proId) {
+  const now = new Date();
+  const links = await activeLinksOfUser(proId);
+  const clientIds = links.map(({ clientId }) => clientId);
+  // No client's week starts before this, whatever their zone.
+  const earliest = addDays(now.toISOString().slice(0, 10), -WEEK_DAYS);
+  const [users, listings, withIntake] = await Promise.all([
+    usersByIds(clientIds),
+    recentListings(proId, clientIds, earliest),
+    clientsWithIntake(clientIds),
+  ]);
+
+  const clients = links
+    .filter(({ clientId }) => isLive(users.get(clientId)))
+    .map((link) => {
+      const user = users.get(link.clientId);
+      const { recent, foreignUpTo } = listings.get(user.id);
+      const { versions, dates } = currentRun(link, user, recent, now);
+      const row = {
+        ...clientSummary(link, user, now),
+        hasIntake: withIntake.has(user.id),
+        planVersion: versions.at(-1)?.version ?? null,
+        unread: 0,
+      };
+      return { row, versions, dates, foreignUpTo };
+    });
+  return (await withWeeks(clients)).sort((a, b) => a.displayName.localeCompare(b.displayName));
+}
+
+export async function clientDetail(link) {
+  const { clientId } = link;
+  const [user, intake, listings] = await Promise.all([
+    userById(clientId),
+    intakeOf(clientId),
+    listingsBy(link),
+  ]);
+  if (!isLive(user)) throw notFound('That is not one of your clients');
+  const ownVersions = listings.map(({ version }) => version);
+  return {
+    client: { ...clientSummary(link, user, new Date()), email: user.email, linkedAt: link.createdAt },
+    intake: intake?.payload ?? null,
+    intakeChangedSincePublish: intake?.storedAt > listings.at(-1)?.publishedAt,
+    versions: listings.map(({ version, effectiveFrom, publishedAt }) => ({
+      version,
+      effectiveFrom,
+      publishedAt,
+    })),
+    firstLogDate: await firstVisibleDate(clientId, ownVersions),
+  };
+}

@@ -1,0 +1,54 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { isIPv6 } from 'node:net';
+import { buildApp } from './app.js';
+import { migrate } from './migrations/index.js';
+import { useSigningSecret } from './modules/auth/tokens.js';
+import { openHub } from './realtime/hub.js';
+import { serveSockets } from './realtime/sockets.js';
+import { keptJwtSecret } from './store/storeInfo.js';
+
+export { migrate, STORE_FORMAT } from './migrations/index.js';
+export { setRole } from './modules/links/roles.service.js';
+export { startNewEpoch } from './store/storeInfo.js';
+
+// Longer than a proxy's usual 60 s, so that it never reuses a connection that is being closed.
+const KEEP_ALIVE_MS = 65_000;
+const STOP_GRACE_MS = 3000;
+
+function localUrl({ address, port }) {
+  const host = ['0.0.0.0', '::'].includes(address) ? '127.0.0.1' : address;
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+}
+
+/** Lets requests in progress finish, for a while. */
+async function closeServer(server) {
+  const closed = new Promise((resolve) => server.close(resolve));
+  const closeIdle = setInterval(() => server.closeIdleConnections(), 20);
+  const closeAll = setTimeout(() => server.closeAllConnections(), STOP_GRACE_MS);
+  await closed;
+  clearInterval(closeIdle);
+  clearTimeout(closeAll);
+}
+
+/** Serves the API and its sockets on the database that is already open. One to a process. */
+export async function startService(settings) {
+  await migrate();
+  useSigningSecret(settings.jwtSecret ?? (await keptJwtSecret()));
+
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
+  await once(server.listen(settings.port, settings.host), 'listening');
+  const url = localUrl(server.address());
+  const app = buildApp({ ...settings, publicUrl: settings.publicUrl ?? url });
+  server.on('request', app);
+  const hub = openHub();
+  serveSockets(hub.io, server);
+
+  async function stop() {
+    const closed = closeServer(server);
+    hub.io.engine.close();
+    await closed;
+    await hub.close();
+  }
+  return { url, port: server.address().port, app, stop };
+}

@@ -1,0 +1,43 @@
+// One document describes the whole database.
+import { randomBytes, randomUUID } from 'node:crypto';
+import { coalesce } from './coalesce.js';
+import { defineModel } from './defineModel.js';
+
+const StoreInfo = defineModel('storeinfo', {
+  format: Number,
+  epoch: String,
+  versionFloor: Number,
+  jwtSecret: String,
+});
+
+const THE_ONE = { _id: 'store' };
+const READ_TIMEOUT_MS = 2500;
+const FLOOR_ORIGIN_MS = Date.UTC(2025, 0, 1);
+
+/** { format, epoch, versionFloor } as they are now, or null for an empty database. */
+export const readStoreInfo = coalesce(async () =>
+  StoreInfo.collection.findOne(THE_ONE, { projection: { jwtSecret: 0 }, timeoutMS: READ_TIMEOUT_MS }),
+);
+
+export const createStoreInfo = () =>
+  StoreInfo.updateOne(THE_ONE, { $setOnInsert: { epoch: randomUUID(), versionFloor: 0 } }, { upsert: true });
+
+export const raiseFormat = (format) => StoreInfo.updateOne(THE_ONE, { $max: { format } });
+
+/** Made at random by whichever process asks first. */
+export async function keptJwtSecret() {
+  const jwtSecret = randomBytes(48).toString('base64url');
+  await StoreInfo.updateOne({ ...THE_ONE, jwtSecret: null }, { jwtSecret });
+  return (await StoreInfo.findOne(THE_ONE).lean()).jwtSecret;
+}
+
+/**
+ * To be called after a restore. Phones see the new epoch and send their records again. Plan versions
+ * go on from the clock's seconds, since the backup can't know which numbers were used after it.
+ */
+export async function startNewEpoch() {
+  const epoch = randomUUID();
+  const versionFloor = Math.ceil((Date.now() - FLOOR_ORIGIN_MS) / 1000);
+  await StoreInfo.updateOne(THE_ONE, { epoch, $max: { versionFloor } });
+  return epoch;
+}
