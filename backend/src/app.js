@@ -12,6 +12,7 @@ import { linksRoutes } from './modules/links/links.routes.js';
 import { logsRoutes } from './modules/logs/logs.routes.js';
 import { plansRoutes } from './modules/plans/plans.routes.js';
 import { rosterRoutes } from './modules/roster/roster.routes.js';
+import { webApp } from './webApp.js';
 
 // Each takes the settings and gives a router whose routes have their full paths and their own guards.
 const MODULES = [
@@ -35,6 +36,7 @@ export function buildApp(settings) {
   app.set('etag', false);
   app.disable('x-powered-by');
 
+  app.use(webApp());
   // Any origin may call: access rests on the bearer token, and there are no cookies.
   app.use(helmet(), cors({ exposedHeaders: ['Retry-After'], maxAge: 7200 }), compression(), neverCached);
   app.use(express.json({ limit: LIMITS.bodyBytes }), storeGate);

@@ -6,6 +6,7 @@ import { migrate } from './migrations/index.js';
 import { useSigningSecret } from './modules/auth/tokens.js';
 import { openHub } from './realtime/hub.js';
 import { serveSockets } from './realtime/sockets.js';
+import { followRestores } from './store/followRestores.js';
 import { keptJwtSecret } from './store/storeInfo.js';
 
 export { migrate, STORE_FORMAT } from './migrations/index.js';
@@ -34,7 +35,8 @@ async function closeServer(server) {
 /** Serves the API and its sockets on the database that is already open. One to a process. */
 export async function startService(settings) {
   await migrate();
-  useSigningSecret(settings.jwtSecret ?? (await keptJwtSecret()));
+  const loadSecret = async () => useSigningSecret(settings.jwtSecret ?? (await keptJwtSecret()));
+  await loadSecret();
 
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
   await once(server.listen(settings.port, settings.host), 'listening');
@@ -43,8 +45,14 @@ export async function startService(settings) {
   server.on('request', app);
   const hub = openHub();
   serveSockets(hub.io, server);
+  // A restore can bring another secret and other links. Dropped sockets connect again and catch up.
+  const stopFollowing = await followRestores(async () => {
+    await loadSecret();
+    for (const socket of hub.io.sockets.sockets.values()) socket.conn.close();
+  });
 
   async function stop() {
+    stopFollowing();
     const closed = closeServer(server);
     hub.io.engine.close();
     await closed;

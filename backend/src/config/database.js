@@ -7,7 +7,7 @@ const connectionOptions = {
   writeConcern: { w: 'majority', journal: true },
   // When the database is away, fail within seconds.
   serverSelectionTimeoutMS: 2000,
-  heartbeatFrequencyMS: 2000,
+  heartbeatFrequencyMS: 5000,
   connectTimeoutMS: 5000,
 };
 
@@ -43,4 +43,13 @@ export async function openDatabase(settings) {
     throw error;
   }
   return { close };
+}
+
+export async function withDatabase(settings, work) {
+  const database = await openDatabase(settings);
+  try {
+    return await work();
+  } finally {
+    await database.close();
+  }
 }

@@ -24,13 +24,15 @@ export function spawnMongod(binary, folder, port) {
   const parameters = {
     enableLocalhostAuthBypass: false,
     diagnosticDataCollectionEnabled: false,
+    // A backup reads one snapshot, which must outlast it.
+    minSnapshotHistoryWindowInSeconds: 3600,
     // There is no other member to hand over to.
     shutdownTimeoutMillisForSignaledShutdown: 0,
   };
   const args = [
     '--quiet',
     // A socket path is limited to about 100 characters, and TCP serves as well.
-    ...(process.platform === 'win32' ? [] : ['--nounixsocket']),
+    '--nounixsocket',
     ...Object.entries(flags).map(([name, value]) => `--${name}=${value}`),
     ...Object.entries(parameters).map(([name, value]) => `--setParameter=${name}=${value}`),
   ];

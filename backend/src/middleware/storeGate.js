@@ -8,6 +8,7 @@ export async function usableStore() {
   if (mongoose.connection.readyState !== mongoose.STATES.connected) throw unavailable();
   const store = await readStoreInfo();
   if (store?.format !== STORE_FORMAT) throw unavailable('The server is being updated. Try again in a moment');
+  if (store.restoring) throw unavailable('The server is being restored from a backup. Try again soon');
   return store;
 }
 

@@ -8,6 +8,7 @@ const StoreInfo = defineModel('storeinfo', {
   epoch: String,
   versionFloor: Number,
   jwtSecret: String,
+  restoring: Boolean,
 });
 
 const THE_ONE = { _id: 'store' };
@@ -23,6 +24,9 @@ export const createStoreInfo = () =>
   StoreInfo.updateOne(THE_ONE, { $setOnInsert: { epoch: randomUUID(), versionFloor: 0 } }, { upsert: true });
 
 export const raiseFormat = (format) => StoreInfo.updateOne(THE_ONE, { $max: { format } });
+
+/** While this is set, every server answers 503. */
+export const setRestoring = (restoring) => StoreInfo.updateOne(THE_ONE, { restoring });
 
 /** Made at random by whichever process asks first. */
 export async function keptJwtSecret() {

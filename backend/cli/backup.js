@@ -1,0 +1,50 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import mongoose from 'mongoose';
+import { SetupError } from '../src/config/setupError.js';
+import { readStoreInfo } from '../src/store/storeInfo.js';
+import { writeBackupFile } from './backupFile.js';
+
+/** A restore gathers its collections under this prefix before it swaps them in. */
+export const STAGING = 'restoring.';
+
+// Running servers watch this collection, and it holds nothing that lasts.
+const SOCKET_EVENTS = 'socketevents';
+
+export async function collectionNames() {
+  const collections = mongoose.connection.db.listCollections({ type: 'collection' }, { nameOnly: true });
+  return (await collections.toArray()).map(({ name }) => name).sort();
+}
+
+export const dataCollectionNames = async () =>
+  (await collectionNames()).filter(
+    (name) => name !== SOCKET_EVENTS && !name.startsWith(STAGING) && !name.startsWith('system.'),
+  );
+
+async function* snapshotOf(names, session) {
+  for (const name of names) {
+    const collection = mongoose.connection.db.collection(name);
+    const indexes = (await collection.indexes()).filter((index) => index.name !== '_id_');
+    yield { name, indexes, rawDocuments: collection.find({}, { session, raw: true, batchSize: 5000 }) };
+  }
+}
+
+export const datedFileName = (prefix) => `${prefix}-${new Date().toISOString().replace(/[:.]/g, '-')}.backup`;
+
+/** Writes the whole database, media included, as it was at one instant. Gives { documents }. */
+export async function backUp(file) {
+  const store = await readStoreInfo();
+  if (!store) throw new SetupError('There is nothing to back up. Check DATA_DIR and MONGO_URI.');
+  if (fs.existsSync(file)) throw new SetupError(`${file} is already there. Choose another name.`);
+
+  const session = mongoose.connection.getClient().startSession({ snapshot: true });
+  try {
+    fs.mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+    const header = { format: store.format, takenAt: new Date() };
+    return await writeBackupFile(file, header, snapshotOf(await dataCollectionNames(), session));
+  } catch (cause) {
+    throw new SetupError(`No backup was written: ${cause.message}`, { cause });
+  } finally {
+    await session.endSession();
+  }
+}

@@ -1,0 +1,57 @@
+import '../src/config/envFile.js';
+import fs from 'node:fs';
+import path from 'node:path';
+import { withDatabase } from '../src/config/database.js';
+import { readSettings } from '../src/config/settings.js';
+import { SetupError } from '../src/config/setupError.js';
+import { ApiError } from '../src/errors.js';
+import { migrate, setRole } from '../src/service.js';
+import { backUp, datedFileName } from './backup.js';
+import { restore } from './restore.js';
+
+const USAGE = `Usage: npm run operator -- COMMAND
+  grant-pro EMAIL    make that account a professional's
+  revoke-pro EMAIL   make it a client's again, ending its links and codes
+  backup [FILE]      write the database and media to FILE (default: in DATA_DIR/backups)
+  restore FILE       replace the database with a backup, keeping a copy of what was there`;
+
+/** npm runs scripts in the project's root, and names the folder that it was called from. */
+const callersPath = (file) => path.resolve(process.env.INIT_CWD ?? '.', file);
+
+const changeRoleTo = (role, title) => async (email) => {
+  await migrate();
+  const { user, changed, endedLinks } = await setRole(email, role).catch((error) => {
+    throw error instanceof ApiError ? new SetupError(error.message) : error;
+  });
+  const links = endedLinks > 0 ? ` Links ended: ${endedLinks}.` : '';
+  return `${user.email} is ${changed ? 'now' : 'already'} ${title}.${links}`;
+};
+
+async function writeBackup(name, { dataDir }) {
+  const chosen = name ? callersPath(name) : path.join(dataDir, 'backups');
+  const isFolder =
+    !name || name.endsWith(path.sep) || fs.statSync(chosen, { throwIfNoEntry: false })?.isDirectory();
+  const file = isFolder ? path.join(chosen, datedFileName('coachplan')) : chosen;
+  const { documents } = await backUp(file);
+  return `Backed up ${documents} documents to ${file}`;
+}
+
+async function restoreBackup(name, settings) {
+  const { documents, takenAt, copy } = await restore(callersPath(name), settings);
+  const kept = copy ? `\nWhat was there before is in ${copy}` : '';
+  return `Restored ${documents} documents from ${takenAt.toISOString()}.${kept}`;
+}
+
+const COMMANDS = new Map([
+  ['grant-pro', changeRoleTo('pro', 'a professional')],
+  ['revoke-pro', changeRoleTo('client', 'a client')],
+  ['backup', writeBackup],
+  ['restore', restoreBackup],
+]);
+
+export async function operate([name, argument, ...extra]) {
+  const command = COMMANDS.get(name);
+  if (!command || extra.length > 0 || (!argument && name !== 'backup')) throw new SetupError(USAGE);
+  const settings = readSettings();
+  console.log(await withDatabase(settings, () => command(argument, settings)));
+}

@@ -1,0 +1,92 @@
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import mongoose from 'mongoose';
+import { SetupError } from '../src/config/setupError.js';
+import { STORE_FORMAT, migrate, startNewEpoch } from '../src/service.js';
+import { EPOCH_CHECK_MS } from '../src/store/followRestores.js';
+import { readStoreInfo, setRestoring } from '../src/store/storeInfo.js';
+import { STAGING, backUp, collectionNames, dataCollectionNames, datedFileName } from './backup.js';
+import { readBackupFile } from './backupFile.js';
+
+const BATCH_BYTES = 2_000_000;
+const REQUESTS_IN_PROGRESS_MS = 2000;
+
+const collection = (name) => mongoose.connection.db.collection(name);
+
+async function dropStaged() {
+  for (const name of await collectionNames()) if (name.startsWith(STAGING)) await collection(name).drop();
+}
+
+/** Loads the whole file beside the live collections, which proves it sound. Gives what it held. */
+async function stage(file) {
+  const staged = { names: [], documents: 0 };
+  let [target, batch, batchBytes] = [null, [], 0];
+  async function flush() {
+    if (batch.length > 0) await target.insertMany(batch, { ordered: false });
+    staged.documents += batch.length;
+    [batch, batchBytes] = [[], 0];
+  }
+
+  for await (const entry of readBackupFile(file)) {
+    if (entry.header) {
+      staged.takenAt = entry.header.takenAt;
+      if (entry.header.format > STORE_FORMAT) {
+        throw new SetupError('A newer version made this backup. Update the server. Nothing was changed.');
+      }
+    } else if (entry.collection) {
+      await flush();
+      const { name, indexes } = entry.collection;
+      staged.names.push(name);
+      target = await mongoose.connection.db.createCollection(STAGING + name);
+      if (indexes.length > 0) await target.createIndexes(indexes);
+    } else {
+      batch.push(entry.document);
+      batchBytes += entry.bytes;
+      if (batchBytes >= BATCH_BYTES) await flush();
+    }
+  }
+  await flush();
+  return staged;
+}
+
+/** Servers answer 503 from here on, so nothing is written between this copy and the swap. */
+async function pauseAndKeepCopy(dataDir) {
+  const store = await readStoreInfo();
+  if (!store) return null;
+  await setRestoring(true);
+  await sleep(REQUESTS_IN_PROGRESS_MS);
+  const copy = path.join(dataDir, 'backups', datedFileName('before-restore'));
+  try {
+    await backUp(copy);
+  } catch (error) {
+    await setRestoring(Boolean(store.restoring));
+    throw error;
+  }
+  return copy;
+}
+
+async function swapIn(names) {
+  await collection(`${STAGING}storeinfo`).updateMany({}, { $set: { restoring: true } });
+  // It goes first, so that a swap that is cut short always leaves the pause in force.
+  for (const name of new Set(['storeinfo', ...names])) {
+    await collection(STAGING + name).rename(name, { dropTarget: true });
+  }
+  for (const name of await dataCollectionNames()) if (!names.includes(name)) await collection(name).drop();
+}
+
+/** Replaces the database with a backup. Gives { takenAt, documents, copy }: `copy` holds what was there. */
+export async function restore(file, { dataDir }) {
+  await dropStaged();
+  try {
+    const { names, ...staged } = await stage(file);
+    const copy = await pauseAndKeepCopy(dataDir);
+    await swapIn(names);
+    await migrate();
+    await startNewEpoch();
+    await sleep(2 * EPOCH_CHECK_MS);
+    await setRestoring(false);
+    return { ...staged, copy };
+  } finally {
+    await dropStaged();
+  }
+}

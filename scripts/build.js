@@ -1,0 +1,8 @@
+import { runCommand } from '../backend/cli/command.js';
+import { ensureInstalled } from './lib/install.js';
+import { buildWebIfStale } from './lib/webBuild.js';
+
+await runCommand(async () => {
+  await ensureInstalled();
+  await buildWebIfStale();
+});
