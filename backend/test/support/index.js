@@ -1,4 +1,6 @@
+export * from './crowd.js';
 export * from './fetchClient.js';
 export * from './people.js';
+export * from './serverProcess.js';
 export * from './sockets.js';
 export * from './testServer.js';
