@@ -66,3 +66,21 @@ export function parseTags(text, held = []) {
   }
   return [...tags.values()];
 }
+
+function wholeCodeIn(text) {
+  if (isLinkCode(normalizeCode(text))) return normalizeCode(text);
+  const quoted = new Set((tidyText(text).match(/[A-Za-z0-9]+/g) ?? []).filter(isLinkCode));
+  return quoted.size === 1 ? [...quoted][0] : null;
+}
+
+/**
+ * What a code field holds once its text has gone from `held` to `text`. A paste may be the whole message
+ * that carried the code, and replaces what was there.
+ */
+export function parseCodeInput(text, held = '') {
+  const added = text.startsWith(held) ? text.slice(held.length) : text;
+  const code = wholeCodeIn(added) ?? normalizeCode(text);
+  if (code.length > CODE_LENGTH) return { error: `A code has ${CODE_LENGTH} characters` };
+  const stray = [...code].find((character) => !CODE_ALPHABET.includes(character));
+  return stray ? { error: `Codes never contain “${stray}”` } : { value: code };
+}

@@ -1,0 +1,64 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
+import { MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider, SafeAreaView, initialWindowMetrics } from 'react-native-safe-area-context';
+import { Button } from './components/Button.js';
+import { EmptyState } from './components/EmptyState.js';
+import { Icon } from './components/Icon.js';
+import { SyncBanner } from './components/SyncBanner.js';
+import { Toasts } from './components/Toasts.js';
+import { palette, paperColors } from './constants/theme.js';
+import { useLaunch } from './hooks/useLaunch.js';
+import { SessionContext } from './hooks/useSession.js';
+import { RootNavigator } from './navigation/RootNavigator.js';
+
+const PAPER_THEME = { ...MD3LightTheme, colors: { ...MD3LightTheme.colors, ...paperColors } };
+const PAPER_SETTINGS = { icon: ({ name, size, color }) => <Icon name={name} size={size} color={color} /> };
+
+function SignedIn({ account, scope, intakeDue }) {
+  return (
+    <SessionContext value={{ account, scope }}>
+      <QueryClientProvider client={scope.queryClient}>
+        <SyncBanner />
+        <RootNavigator account={account} intakeDue={intakeDue} />
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}
+
+function Content() {
+  const { status, account, scope, intakeDue, notice, retry } = useLaunch();
+  if (status === 'loading') return null;
+  if (status === 'signedOut') return <RootNavigator />;
+  if (status === 'signedIn')
+    return <SignedIn key={scope.token} account={account} scope={scope} intakeDue={intakeDue} />;
+  return (
+    <EmptyState icon="alert-circle-outline" title="The app can’t open its data" text={notice}>
+      <Button variant="outlined" label="Try again" onPress={retry} />
+    </EmptyState>
+  );
+}
+
+export function App() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <PaperProvider theme={PAPER_THEME} settings={PAPER_SETTINGS}>
+        <StatusBar style="dark" />
+        {/* Android draws edge to edge, so it no longer makes room for the keyboard by itself. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          role={Platform.OS === 'web' ? 'main' : undefined}
+          style={styles.app}
+        >
+          <SafeAreaView edges={['top', 'left', 'right']} style={styles.app}>
+            <Content />
+          </SafeAreaView>
+        </KeyboardAvoidingView>
+        <Toasts />
+      </PaperProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: palette.page } });

@@ -1,0 +1,21 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { ConfirmDialog } from './ConfirmDialog.js';
+
+/** Asks before the screen is left while it holds typing that isn't saved. */
+export function LeaveGuard({ unsaved }) {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState(null);
+  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
+  if (!leaving) return null;
+  return (
+    <ConfirmDialog
+      danger
+      title="Leave without saving?"
+      confirmLabel="Discard changes"
+      cancelLabel="Keep editing"
+      onConfirm={() => navigation.dispatch(leaving)}
+      onCancel={() => setLeaving(null)}
+    />
+  );
+}

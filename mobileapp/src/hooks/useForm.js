@@ -1,0 +1,64 @@
+import { messagesByPath } from '@coachplan/domain/schemas';
+import { useFormik } from 'formik';
+import { useState } from 'react';
+
+/** Runs each parser ({ value } or { error }) over its typed text, then the schema over the result. */
+function read(values, parsers, schema) {
+  const typed = { ...values };
+  const errors = {};
+  for (const [name, parse] of Object.entries(parsers)) {
+    const { value, error } = parse(values[name], values);
+    typed[name] = value;
+    if (error) errors[name] = error;
+  }
+  const { data, error } = schema.safeParse(typed);
+  return { data, errors: { ...messagesByPath(error?.issues ?? []), ...errors } };
+}
+
+/**
+ * A form that keeps its input, validates on blur and on submit, and goes to its first error.
+ * `onSubmit` gets the schema's output. What it throws is shown: by field, or else as `failure`.
+ */
+export function useForm({ initialValues, schema, parsers = {}, onSubmit }) {
+  const [inputs] = useState(() => new Map());
+  const focusFirst = (errors) => {
+    const name = Object.keys(initialValues).find((field) => errors[field]);
+    inputs.get(name)?.focus();
+    return name !== undefined;
+  };
+
+  const formik = useFormik({
+    initialValues,
+    validate: (values) => read(values, parsers, schema).errors,
+    onSubmit: (values, { setErrors, setStatus }) =>
+      onSubmit(read(values, parsers, schema).data).catch((error) =>
+        focusFirst(error.fields ?? {}) ? setErrors(error.fields) : setStatus(error.message),
+      ),
+  });
+
+  const errorOf = (name) => (formik.touched[name] ? formik.errors[name] : undefined);
+  return {
+    values: formik.values,
+    dirty: formik.dirty,
+    submitting: formik.isSubmitting,
+    failure: formik.status,
+    errorOf,
+    setValue: formik.setFieldValue,
+    focus: (name) => inputs.get(name)?.focus(),
+    submit: async () => {
+      if (formik.isSubmitting) return;
+      formik.setStatus(undefined);
+      focusFirst(read(formik.values, parsers, schema).errors);
+      await formik.submitForm();
+    },
+    /** The props of a `LabelledInput`. */
+    field: (name) => ({
+      ref: (input) => void inputs.set(name, input),
+      value: formik.values[name],
+      error: errorOf(name),
+      onChangeText: (text) => formik.setFieldValue(name, text),
+      // An error under a field that was only passed through would move the button being pressed.
+      onBlur: () => formik.values[name] !== '' && formik.setFieldTouched(name),
+    }),
+  };
+}

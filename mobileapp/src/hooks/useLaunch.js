@@ -1,0 +1,44 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { canOpenOffline, installOfflineShell } from '../services/offlineShell';
+import { restoreSession } from '../services/session.js';
+import { useCalendarStore } from '../stores/calendar.js';
+import { useSessionStore } from '../stores/session.js';
+
+const CLOCK_STEP_MS = 30_000;
+
+SplashScreen.preventAutoHideAsync();
+
+function followClock() {
+  const { advanceClock, comeForward } = useCalendarStore.getState();
+  const timer = setInterval(advanceClock, CLOCK_STEP_MS);
+  const foreground = AppState.addEventListener('change', (state) => state === 'active' && comeForward());
+  return () => {
+    clearInterval(timer);
+    foreground.remove();
+  };
+}
+
+/** The session, with all that runs for as long as the app does. */
+export function useLaunch() {
+  const session = useSessionStore();
+  const { scope } = session;
+  const launched = session.status !== 'loading';
+
+  useEffect(() => followClock(), []);
+  useEffect(() => {
+    if (!launched) return;
+    SplashScreen.hide();
+    installOfflineShell();
+  }, [launched]);
+  useEffect(() => {
+    // After the first paint, which shouldn't wait for the network code to load.
+    const timer = setTimeout(() => scope?.goLive());
+    return () => clearTimeout(timer);
+  }, [scope]);
+
+  return { ...session, retry: restoreSession };
+}
+
+export const useCanOpenOffline = () => canOpenOffline;

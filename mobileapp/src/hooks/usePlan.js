@@ -1,0 +1,9 @@
+import { useAccount } from './useSession.js';
+import { useSyncState } from './useSync.js';
+
+/** The linked professional's newest plan, or null. The stored one may still be a former professional's. */
+export function usePlan() {
+  const { link } = useAccount();
+  const plan = useSyncState((snapshot) => snapshot.plan);
+  return plan && plan.proId === link?.pro.id ? plan : null;
+}

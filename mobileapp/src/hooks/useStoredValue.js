@@ -1,0 +1,19 @@
+import { useQuery } from '@tanstack/react-query';
+import { useScope } from './useSession.js';
+import { useToast } from './useToast.js';
+
+/** [value, save] for a value kept on this phone only. It is undefined until read, and null when unset. */
+export function useStoredValue(key) {
+  const { storage, queryClient } = useScope();
+  const toast = useToast();
+  const queryKey = ['stored', key];
+  const { data } = useQuery({ queryKey, queryFn: () => storage.get(key), staleTime: 'static' });
+  const save = (value) => {
+    queryClient.setQueryData(queryKey, value);
+    storage.set(key, value).catch(() => {
+      queryClient.setQueryData(queryKey, data);
+      toast.fail(new Error('That could not be saved on this phone.'));
+    });
+  };
+  return [data, save];
+}

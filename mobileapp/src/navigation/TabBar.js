@@ -1,0 +1,86 @@
+import { StyleSheet, View } from 'react-native';
+import { Badge } from 'react-native-paper';
+import { Icon } from '../components/Icon.js';
+import { Text } from '../components/Text.js';
+import { Touchable } from '../components/Touchable.js';
+import { palette, radius, shadows, size } from '../constants/theme.js';
+
+const ICONS = {
+  Today: 'restaurant',
+  Workout: 'barbell',
+  Shopping: 'basket',
+  Weight: 'trending-down',
+  Messages: 'chatbubble',
+};
+
+/** A tab's `tabBarBadge` option is its unread count. */
+export function TabBar({ state, descriptors, navigation, insets }) {
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom + 8 }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, at) => {
+          const active = at === state.index;
+          const unread = descriptors[key].options.tabBarBadge;
+          const color = active ? palette.primary : palette.secondary;
+          const open = () => {
+            navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+            navigation.navigate(name);
+          };
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-selected={active}
+              aria-label={unread ? `${name}, ${unread} unread` : name}
+              onPress={open}
+              style={styles.tab}
+            >
+              <View style={[styles.pill, active && styles.activePill]}>
+                <Icon
+                  name={active ? ICONS[name] : `${ICONS[name]}-outline`}
+                  color={active ? palette.onDark : color}
+                />
+                {unread ? (
+                  <Badge size={18} style={styles.badge}>
+                    {unread}
+                  </Badge>
+                ) : null}
+              </View>
+              <Text
+                variant="label"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+                style={styles.name}
+              >
+                {name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingTop: 10,
+    backgroundColor: palette.card,
+    borderTopLeftRadius: radius.bar,
+    borderTopRightRadius: radius.bar,
+    boxShadow: shadows.bar,
+  },
+  tabs: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    paddingHorizontal: 6,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 3 },
+  pill: { width: 50, height: 32, borderRadius: 16, alignItems: 'center', justifyContent: 'center' },
+  activePill: { backgroundColor: palette.primary },
+  badge: { position: 'absolute', top: -3, right: 2 },
+  name: { fontSize: 11 },
+});

@@ -1,0 +1,64 @@
+import { CODE_LENGTH } from '@coachplan/domain';
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { Text } from '../../components/Text.js';
+import { palette, radius } from '../../constants/theme.js';
+
+/** Six boxes drawn under one real input, so that typing, pasting and screen readers work as usual. */
+export function CodeBoxes({ value, invalid, ...input }) {
+  const [focused, setFocused] = useState(false);
+  const caret = focused ? Math.min(value.length, CODE_LENGTH - 1) : null;
+  return (
+    <View>
+      <View aria-hidden style={styles.boxes}>
+        {Array.from({ length: CODE_LENGTH }, (_, at) => (
+          <View key={at} style={[styles.box, invalid && styles.invalid, at === caret && styles.active]}>
+            <Text variant="title" maxFontSizeMultiplier={1.3}>
+              {value[at]}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <TextInput
+        aria-label="Link code"
+        aria-invalid={invalid}
+        value={value}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        enterKeyHint="go"
+        caretHidden
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={styles.input}
+        {...input}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  boxes: { flexDirection: 'row', gap: 6 },
+  box: {
+    flex: 1,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.input,
+    borderWidth: 1.5,
+    borderColor: palette.inputBorder,
+    backgroundColor: palette.tint,
+  },
+  active: { borderWidth: 2.5, borderColor: palette.deep, backgroundColor: palette.card },
+  invalid: { borderColor: palette.error },
+  // Unseen, but not so faint that iOS stops sending it touches.
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    fontSize: 16,
+    opacity: 0.02,
+    color: palette.tint,
+  },
+});

@@ -1,0 +1,59 @@
+import { localDate } from '@coachplan/domain';
+import { QueryClient } from '@tanstack/react-query';
+import { createCaller, createTransport } from './api.js';
+import { createEvents } from './events.js';
+import { newId } from './ids';
+import { startLiveSignals } from './liveSignals.js';
+import { createSync } from './sync/index.js';
+
+const clock = {
+  now: () => Date.now(),
+  today: () => localDate(new Date()),
+  setTimeout: (run, delay) => setTimeout(run, delay),
+  clearTimeout: (timer) => clearTimeout(timer),
+};
+
+// The device's word on the network is only a hint, so requests always go out.
+const QUERY_DEFAULTS = {
+  queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+  mutations: { networkMode: 'always' },
+};
+
+/**
+ * Everything that belongs to one sign-in, so that no cache, queue or request can cross to another user.
+ * Opening reads storage only. `goLive` starts the network side.
+ */
+export async function openAccountScope({ token, user, storage, onSignedOut }) {
+  const transport = createTransport(token);
+  const events = createEvents();
+  const queryClient = new QueryClient({ defaultOptions: QUERY_DEFAULTS });
+  const sync = createSync({ storage, transport, clock, newId, onSignedOut });
+  const stops = [];
+
+  events.on('wake', () => queryClient.invalidateQueries());
+  events.on('account:changed', () => queryClient.invalidateQueries());
+  if (user.role === 'client') {
+    await sync.open();
+    events.on('wake', () => sync.wake());
+    events.on('logs:changed', () => sync.pull());
+    events.on('plan:updated', () => sync.refreshPlan());
+  }
+
+  return {
+    token,
+    storage,
+    transport,
+    call: createCaller(transport, onSignedOut),
+    events,
+    queryClient,
+    sync,
+    goLive() {
+      stops.push(startLiveSignals({ token, events, onSignedOut }));
+    },
+    async close() {
+      stops.splice(0).forEach((stop) => stop());
+      queryClient.clear();
+      await sync.close();
+    },
+  };
+}

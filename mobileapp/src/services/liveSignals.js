@@ -1,0 +1,63 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import { useConnectionStore } from '../stores/connection.js';
+import { isSignedOutCode } from './api.js';
+import { API_URL } from './serverAddress';
+import { openSocket } from './socket.js';
+
+const SERVER_EVENTS = ['plan:updated', 'logs:changed', 'account:changed', 'message:new', 'message:read'];
+const REJOIN_DELAY_MS = 5000;
+
+// NetInfo would otherwise poll an address of Google's.
+NetInfo.configure({
+  reachabilityUrl: `${API_URL}/health`,
+  reachabilityMethod: 'GET',
+  reachabilityTest: async (response) => response.status === 200,
+});
+
+/**
+ * Passes the server's socket events on to `events`, and emits `wake` whenever something may have been
+ * missed: on launch, foreground and reconnect. Gives back the function that stops it.
+ */
+export function startLiveSignals({ token, events, onSignedOut }) {
+  const socket = openSocket(token);
+  let rejoinTimer;
+  const wake = () => events.emit('wake');
+  const reconnectAndWake = () => {
+    // Skips what is left of the socket's backoff.
+    if (!socket.connected) socket.disconnect().connect();
+    wake();
+  };
+  // Socket.IO doesn't retry once the server has turned it away, though the cause may pass.
+  const rejoinLater = () => {
+    clearTimeout(rejoinTimer);
+    if (!socket.active) rejoinTimer = setTimeout(() => socket.connect(), REJOIN_DELAY_MS);
+  };
+
+  for (const name of SERVER_EVENTS) socket.on(name, (payload) => events.emit(name, payload));
+  socket.on('connect', wake);
+  socket.on('connect_error', ({ data }) =>
+    isSignedOutCode(data?.code) ? onSignedOut(data.code) : rejoinLater(),
+  );
+  socket.on('disconnect', (reason) => {
+    if (reason !== 'io server disconnect') return;
+    rejoinLater();
+    wake();
+  });
+
+  const foreground = AppState.addEventListener('change', (state) => state === 'active' && reconnectAndWake());
+  const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
+    const online = isConnected !== false;
+    if (online === useConnectionStore.getState().online) return;
+    useConnectionStore.setState({ online });
+    if (online) reconnectAndWake();
+  });
+  wake();
+
+  return () => {
+    clearTimeout(rejoinTimer);
+    foreground.remove();
+    stopNetInfo();
+    socket.disconnect();
+  };
+}

@@ -1,0 +1,4 @@
+/** A native app carries its own code, so there is nothing to cache. */
+export const installOfflineShell = () => {};
+
+export const canOpenOffline = true;

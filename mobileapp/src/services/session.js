@@ -1,0 +1,115 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useCalendarStore } from '../stores/calendar.js';
+import { SIGNED_OUT, useSessionStore } from '../stores/session.js';
+import { openAccountScope } from './accountScope.js';
+import { createCaller, createTransport } from './api.js';
+import { openStore } from './storage/accountStorage.js';
+import { tokenVault } from './tokenVault';
+
+const ACCOUNT_KEY = 'cp/account';
+
+const SIGNED_OUT_NOTICES = {
+  unauthorized: 'You were signed out. Sign in again, and any changes that were waiting will be sent.',
+  account_deleted: 'Your account was deleted.',
+};
+
+let store = null;
+
+const session = () => useSessionStore.getState();
+
+// Another browser tab may have signed in as someone else since.
+const holdsDevice = async (token) => (await tokenVault.read()) === token;
+
+// The server dates a new plan version by the zone that the client's app last reported.
+const reportZone = (call) =>
+  call({
+    method: 'put',
+    url: '/account',
+    data: { timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone },
+  }).catch((error) => (error.code === 'bad_request' ? call({ url: '/account' }) : Promise.reject(error)));
+
+async function enter(token, account) {
+  const scope = await openAccountScope({
+    token,
+    user: account.user,
+    storage: store.forAccount(account.user.id),
+    onSignedOut: (code) => session().scope?.token === token && endSession(code),
+  });
+  // A failure changes nothing: the stored account stands until the next signal.
+  const refresh = () => refreshAccount(scope).catch(() => {});
+  scope.events.on('wake', refresh);
+  scope.events.on('account:changed', refresh);
+  useCalendarStore.getState().viewToday();
+  useSessionStore.setState({ status: 'signedIn', account, scope, notice: null });
+}
+
+/** Opens the last sign-in from storage, and waits for no request. */
+export async function restoreSession() {
+  try {
+    store = await openStore(AsyncStorage);
+    const [token, account] = await Promise.all([tokenVault.read(), AsyncStorage.getItem(ACCOUNT_KEY)]);
+    if (token && account) await enter(token, JSON.parse(account));
+    else useSessionStore.setState(SIGNED_OUT);
+  } catch (error) {
+    const notice =
+      error.code === 'newer_format'
+        ? 'A newer version of the app saved the data on this device. Update the app to open it.'
+        : 'The data on this device could not be read. Nothing was erased.';
+    useSessionStore.setState({ status: 'unusable', notice });
+  }
+}
+
+/** Takes the token of a sign-up or sign-in. */
+export async function beginSession(token) {
+  const account = await reportZone(createCaller(createTransport(token)));
+  await tokenVault.clear();
+  await AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(account));
+  await tokenVault.write(token);
+  await enter(token, account);
+}
+
+let latestRefresh = 0;
+
+/** Fetches the account and its link. An answer that a later one overtook is dropped. */
+async function refreshAccount(scope) {
+  const turn = ++latestRefresh;
+  const account = await reportZone(scope.call);
+  if (turn === latestRefresh && session().scope === scope) await adoptAccount(account);
+}
+
+/** Takes { user, link } as the server gave it. */
+export async function adoptAccount(account) {
+  latestRefresh += 1;
+  const { account: before, scope } = session();
+  if (!scope || JSON.stringify(account) === JSON.stringify(before)) return;
+
+  if (account.user.role !== before.user.role) {
+    await scope.close();
+    await enter(scope.token, account);
+  } else {
+    useSessionStore.setState({ account });
+    if (account.link?.id !== before.link?.id) scope.sync.refreshPlan({ force: true });
+  }
+  if (await holdsDevice(scope.token)) await AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(account));
+}
+
+/** Returns to Welcome. Unsent writes stay for this account, unless it was deleted. */
+export async function endSession(code) {
+  const { scope } = session();
+  if (!scope) return;
+  useSessionStore.setState({ ...SIGNED_OUT, notice: SIGNED_OUT_NOTICES[code] ?? null });
+  await scope.close();
+  if (await holdsDevice(scope.token)) {
+    await tokenVault.clear();
+    await AsyncStorage.removeItem(ACCOUNT_KEY);
+  }
+  await (code === 'account_deleted' ? scope.storage.clearAll() : scope.storage.clearCache());
+}
+
+/** Works with no connection: the phone forgets the token whether or not the server hears of it. */
+export function signOut() {
+  session()
+    .scope.transport({ method: 'post', url: '/auth/signout' })
+    .catch(() => {});
+  return endSession();
+}

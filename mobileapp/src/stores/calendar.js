@@ -1,0 +1,26 @@
+import { localDate } from '@coachplan/domain';
+import { create } from 'zustand';
+
+function readClock() {
+  const now = new Date();
+  return { today: localDate(now), clockTime: now.toTimeString().slice(0, 5) };
+}
+
+/** The phone's date and time, and the date that Today and Workout show. */
+export const useCalendarStore = create((set) => ({
+  ...readClock(),
+  viewedDate: readClock().today,
+  followsToday: true,
+
+  viewDate: (viewedDate) =>
+    set({ ...readClock(), viewedDate, followsToday: viewedDate === readClock().today }),
+  viewToday: () => set({ ...readClock(), viewedDate: readClock().today, followsToday: true }),
+
+  // The viewed date stays put at midnight, so that the meals never change under a finger.
+  advanceClock: () => set(readClock()),
+  comeForward: () =>
+    set(({ followsToday, viewedDate }) => {
+      const clock = readClock();
+      return { ...clock, viewedDate: followsToday ? clock.today : viewedDate };
+    }),
+}));
