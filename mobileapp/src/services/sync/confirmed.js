@@ -22,6 +22,8 @@ export const greatestStamp = (stamps) => stamps.reduce((a, b) => (b > a ? b : a)
 /** The records that the server has confirmed: all of them in storage, and the loaded shelves in memory. */
 export function createConfirmed({ storage, lock, withRoom, onChange, onUnreadable }) {
   const loaded = new Map();
+  const followed = new Set();
+  const isFollowed = (shelf) => [...followed].some((prefix) => shelf.startsWith(prefix));
   const inTurn = createQueue();
   const alone = (task) => inTurn(() => lock(task));
 
@@ -45,7 +47,14 @@ export function createConfirmed({ storage, lock, withRoom, onChange, onUnreadabl
   const save = (shelf, { byKey, partial, stampFloor }) =>
     storage.set(shelf, { records: [...byKey.values()], ...(partial && { partial, stampFloor }) });
 
-  function show(shelf, records, { whole = false } = {}) {
+  async function loadMissing(shelves) {
+    const missing = [...new Set(shelves)].filter((shelf) => !loaded.has(shelf));
+    (await readMany(missing)).forEach((stored, at) => loaded.set(missing[at], stored));
+    onChange(missing);
+  }
+
+  async function show(shelf, records, { whole = false } = {}) {
+    if (isFollowed(shelf) && !loaded.has(shelf)) await loadMissing([shelf]);
     const held = loaded.get(shelf);
     if (!held) return;
     const completed = whole && held.partial;
@@ -60,7 +69,7 @@ export function createConfirmed({ storage, lock, withRoom, onChange, onUnreadabl
       const changed = mergeInto(stored.byKey, records) || (whole && stored.partial);
       if (whole) stored.partial = false;
       if (changed) await save(shelf, stored);
-      show(shelf, stored.byKey.values(), { whole });
+      await show(shelf, stored.byKey.values(), { whole });
     });
 
   async function mergeShelf(shelf, records, { whole = false } = {}) {
@@ -75,16 +84,18 @@ export function createConfirmed({ storage, lock, withRoom, onChange, onUnreadabl
   return {
     shelf: (shelf) => loaded.get(shelf),
     loadedShelves: () => [...loaded.keys()],
-    storedShelves: (prefix = SHELF_PREFIX) => storage.keys(prefix),
+    storedShelves: () => storage.keys(SHELF_PREFIX),
 
     async load(shelves) {
-      if (shelves.every((shelf) => loaded.has(shelf))) return;
-      await inTurn(async () => {
-        const missing = [...new Set(shelves)].filter((shelf) => !loaded.has(shelf));
-        (await readMany(missing)).forEach((stored, at) => loaded.set(missing[at], stored));
-        onChange(missing);
-      });
+      if (!shelves.every((shelf) => loaded.has(shelf))) await inTurn(() => loadMissing(shelves));
     },
+
+    /** Loads every shelf under a prefix, and each new one as it comes. */
+    follow: (prefix) =>
+      inTurn(async () => {
+        await loadMissing(await storage.keys(prefix));
+        followed.add(prefix);
+      }),
 
     /** Stores the winners. What can't be stored is still shown, and then this rejects. */
     async merge(records) {
@@ -98,7 +109,8 @@ export function createConfirmed({ storage, lock, withRoom, onChange, onUnreadabl
 
     /** Takes in what another tab stored, and puts back anything that its write ran over. */
     async reread(shelf) {
-      if (loaded.has(shelf)) await store(shelf, [...loaded.get(shelf).byKey.values()], false);
+      if (!loaded.has(shelf) && !isFollowed(shelf)) return;
+      await mergeShelf(shelf, [...(loaded.get(shelf)?.byKey.values() ?? [])]);
     },
 
     /** All that this phone holds on a shelf, loaded or not. */

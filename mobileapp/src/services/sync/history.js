@@ -23,7 +23,7 @@ export function createHistory({ clock, confirmed, outbox, planCache, feed, view 
   }
 
   async function loadStoredBodyEntries() {
-    await confirmed.load(await confirmed.storedShelves(BODY_PREFIX));
+    await confirmed.follow(BODY_PREFIX);
     view.showBodyEntries();
   }
 
@@ -50,7 +50,7 @@ export function createHistory({ clock, confirmed, outbox, planCache, feed, view 
 
     /** New records or a new plan may call for more than was loaded when the screens asked. */
     async complete() {
-      if (wantsBodyEntries) await loadStoredBodyEntries();
+      if (wantsBodyEntries && !view.getSnapshot().bodyEntries) await loadStoredBodyEntries();
       await confirmed.load([...wantedDates].map(logsShelf));
       await fetchMissing([...wantedDates]);
     },

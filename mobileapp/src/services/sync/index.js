@@ -117,10 +117,10 @@ export function createSync({ storage, transport, clock, newId, onSignedOut, lock
     if (!isDateAllowed(table, payload.date, clock.today())) {
       throw writeError('future_date', 'That date is in the future');
     }
-    const target = { table, payload };
+    const target = { id: newId(), table, op, payload };
     // The stamp must beat the key's last one, which is on its shelf.
     if (!confirmed.shelf(shelfOf(target))) await confirmed.load([shelfOf(target)]);
-    await outbox.add([{ id: newId(), table, op, payload: { ...payload, updatedAt: stampFor(target) } }]);
+    await outbox.add([{ ...target, payload: { ...payload, updatedAt: stampFor(target) } }]);
     scheduler.afterWrite();
   }
 

@@ -32,10 +32,11 @@ export function createOutbox({ storage, clock, withRoom, onChange, onUnreadable 
   let lastOrder = 0;
   const inTurn = createQueue();
   const changed = (some) => onChange(some.map((entry) => entry.shelf));
+  // False once an op is removed, and once a restore has queued it afresh.
   const isHeld = (entry) => entries.get(entry.id) === entry;
 
   function drop(some) {
-    for (const { id } of some) entries.delete(id);
+    for (const { id } of some.filter(isHeld)) entries.delete(id);
     changed(some);
   }
 
@@ -70,18 +71,16 @@ export function createOutbox({ storage, clock, withRoom, onChange, onUnreadable 
       });
       if (gone.length === 0) return;
       await beforeDropping([...new Set(gone.map((entry) => entry.shelf))]);
-      drop(gone.filter(isHeld));
+      drop(gone);
     },
 
     /** Shows ops at once and resolves when they are stored. If they can't be, they are taken back. */
     async add(ops) {
       const createdAt = new Date(clock.now()).toISOString();
-      const added = ops
-        .filter(({ id }) => !entries.has(id))
-        .map((op) => ({
-          ...entryOf({ ...op, createdAt, order: (lastOrder += 1), attempts: 0, state: 'waiting' }),
-          isStored: false,
-        }));
+      const added = ops.map((op) => ({
+        ...entryOf({ ...op, createdAt, order: (lastOrder += 1), attempts: 0, state: 'waiting' }),
+        isStored: false,
+      }));
       for (const entry of added) entries.set(entry.id, entry);
       changed(added);
       const store = async () => {
@@ -107,9 +106,10 @@ export function createOutbox({ storage, clock, withRoom, onChange, onUnreadable 
 
     remove: (some) =>
       inTurn(async () => {
-        if (some.length === 0) return;
-        await storage.removeMany(some.map(({ id }) => OP_PREFIX + id));
-        drop(some);
+        const held = some.filter(isHeld);
+        if (held.length === 0) return;
+        await storage.removeMany(held.map(({ id }) => OP_PREFIX + id));
+        drop(held);
       }),
 
     async removeDamaged() {
