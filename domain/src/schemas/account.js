@@ -20,6 +20,8 @@ export const newPasswordSchema = z
 
 export const displayNameSchema = nameText.trim().min(1, 'Enter your name');
 
+export const renameSchema = z.object({ displayName: displayNameSchema });
+
 export const signUpSchema = z.object({
   email: emailSchema,
   password: newPasswordSchema,
@@ -32,6 +34,8 @@ export const signInSchema = z.object({
 });
 
 export const recoverSchema = z.object({ email: emailSchema });
+
+export const resetSchema = z.object({ token: nameText, password: newPasswordSchema });
 
 export const linkCodeSchema = nameText
   .transform(normalizeCode)

@@ -5,6 +5,9 @@ export const DISCLAIMER =
 
 export const NEEDS_CONNECTION = 'Needs connection';
 
+export const OFFLINE_NEEDS_HTTPS =
+  'Offline use needs HTTPS. At this address the app opens only with a connection.';
+
 export const SEX_LABELS = {
   female: 'Female',
   male: 'Male',

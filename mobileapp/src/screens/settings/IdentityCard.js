@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { Hero } from '../../components/Hero.js';
+import { Initials } from '../../components/Initials.js';
+import { RoundButton } from '../../components/RoundButton.js';
+import { Text } from '../../components/Text.js';
+import { palette, size } from '../../constants/theme.js';
+
+export function IdentityCard({ user, onEditName }) {
+  return (
+    <Hero style={styles.card}>
+      <Initials name={user.displayName} diameter={52} />
+      <View style={styles.words}>
+        <Text variant="capitals" color={palette.heroPill}>
+          {user.role === 'pro' ? 'Professional' : 'Client'}
+        </Text>
+        <Text variant="section" color={palette.onDark}>
+          {user.displayName}
+        </Text>
+        <Text variant="caption" color={palette.heroSubtext}>
+          {user.email}
+        </Text>
+      </View>
+      <RoundButton
+        icon="create-outline"
+        label="Edit name"
+        ground="none"
+        color={palette.onDark}
+        onPress={onEditName}
+      />
+    </Hero>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: size.gap, paddingRight: 10 },
+  words: { flex: 1, gap: 2 },
+});
