@@ -6,6 +6,7 @@ export * from './src/money.js';
 export * from './src/opChecks.js';
 export * from './src/plan.js';
 export * from './src/planChecks.js';
+export * from './src/planDiff.js';
 export * from './src/progress.js';
 export * from './src/records.js';
 export * from './src/typed.js';

@@ -1,0 +1,145 @@
+import { WEEKDAY_NAMES } from './dates.js';
+import { formatMoney } from './money.js';
+import { optionGroupsOf } from './plan.js';
+
+const named = (name, kind) => name.trim() || `Unnamed ${kind}`;
+const shown = (value) => String(value ?? '').trim();
+const fromTo = (before, after) => `${shown(before) || 'none'} → ${shown(after) || 'none'}`;
+const byId = (parts) => new Map(parts.map((part) => [part.id, part]));
+
+/** Notes the changes of one place in the plan, such as ['Rest', 'Lunch']. */
+function reporter(changes, place) {
+  const report = (kind) => (text) => changes.push({ kind, place, text });
+  const changed = report('changed');
+  return {
+    added: report('added'),
+    removed: report('removed'),
+    changed,
+    within: (name) => reporter(changes, [...place, name]),
+    value(what, before, after) {
+      if (shown(before) !== shown(after)) changed(`${what}: ${fromTo(before, after)}`);
+    },
+    prose(what, before, after) {
+      if (shown(before) === shown(after)) return;
+      if (!shown(after)) report('removed')(`${what} removed`);
+      else report(shown(before) ? 'changed' : 'added')(`${what}: ${shown(after)}`);
+    },
+  };
+}
+
+function isReordered(before, after) {
+  const [held, kept] = [new Set(before), new Set(after)];
+  const order = after.filter((key) => held.has(key));
+  return before.filter((key) => kept.has(key)).some((key, at) => key !== order[at]);
+}
+
+/** Pairs two lists by id. What was added or removed is one change, whatever it holds. */
+function diffList(say, before, after, { plural, titleOf, compare }) {
+  const [held, kept] = [byId(before), byId(after)];
+  for (const part of after) if (!held.has(part.id)) say.added(`Added ${titleOf(part)}`);
+  for (const part of before) if (!kept.has(part.id)) say.removed(`Removed ${titleOf(part)}`);
+  if (plural && isReordered([...held.keys()], [...kept.keys()])) say.changed(`${plural} are in a new order`);
+  for (const part of after) if (held.has(part.id)) compare(held.get(part.id), part);
+}
+
+function diffItems(say, before, after) {
+  const [heldGroups, groups] = [before, after].map(
+    (meal) => new Map(optionGroupsOf(meal).map((group) => [group.optionGroup, group])),
+  );
+  const foodOf = (item) => named(item.food, 'food');
+  const insteadOf = (item) => {
+    const { planned } = (after.items.includes(item) ? groups : heldGroups).get(item.optionGroup);
+    return planned === item ? '' : ` (alternative to ${foodOf(planned)})`;
+  };
+  diffList(say, before.items, after.items, {
+    plural: 'Foods',
+    titleOf: (item) => [foodOf(item), shown(item.portion)].filter(Boolean).join(', ') + insteadOf(item),
+    compare(was, item) {
+      if (shown(was.food) !== shown(item.food)) say.changed(fromTo(was.food, item.food));
+      say.value(foodOf(item), was.portion, item.portion);
+      if (was.optionGroup !== item.optionGroup) {
+        say.changed(`${foodOf(item)} has other alternatives${insteadOf(item)}`);
+      } else if (item.isDefault && !was.isDefault) {
+        say.changed(`${foodOf(item)} is now the default`);
+      }
+    },
+  });
+}
+
+function diffMeal(say, before, after) {
+  say.value('Name', before.name, after.name);
+  say.value('Time', before.time, after.time);
+  diffItems(say, before, after);
+  say.prose('Note', before.note, after.note);
+}
+
+function diffSession(say, before, after) {
+  const nameOf = (exercise) => named(exercise.name, 'exercise');
+  const work = ({ sets, reps }) => [shown(sets), shown(reps)].filter(Boolean).join(' × ');
+  const rest = ({ restSec }) => (restSec === null ? '' : `${restSec} s`);
+  say.value('Name', before.name, after.name);
+  diffList(say, before.exercises, after.exercises, {
+    plural: 'Exercises',
+    titleOf: nameOf,
+    compare(was, exercise) {
+      if (shown(was.name) !== shown(exercise.name)) say.changed(fromTo(was.name, exercise.name));
+      say.value(nameOf(exercise), work(was), work(exercise));
+      say.value(`${nameOf(exercise)}, rest`, rest(was), rest(exercise));
+      say.prose(`${nameOf(exercise)}, how-to`, was.howTo, exercise.howTo);
+    },
+  });
+}
+
+function diffDayType(say, before, after) {
+  const days = ({ weekdays }) => WEEKDAY_NAMES.filter((_, at) => weekdays.includes(at + 1)).join(', ');
+  const sessions = ({ session }) => (session ? [session] : []);
+  say.value('Name', before.label, after.label);
+  say.value('Days', days(before), days(after));
+  say.prose('Note', before.note, after.note);
+  diffList(say, before.meals, after.meals, {
+    plural: 'Meals',
+    titleOf: (meal) => named(meal.name, 'meal') + (meal.time ? ` at ${meal.time}` : ''),
+    compare: (was, meal) => diffMeal(say.within(named(meal.name, 'meal')), was, meal),
+  });
+  diffList(say, sessions(before), sessions(after), {
+    titleOf: (session) => `the workout ${session.name}`.trim(),
+    compare: (was, session) => diffSession(say.within(named(session.name, 'workout')), was, session),
+  });
+}
+
+function diffShopping(say, before, after) {
+  const nameOf = (item) => named(item.product, 'product');
+  const price = ({ priceCents }, currency) => (priceCents === null ? '' : formatMoney(priceCents, currency));
+  say.value('Currency', before.currency, after.currency);
+  diffList(say, before.shopItems, after.shopItems, {
+    plural: 'Products',
+    titleOf: nameOf,
+    compare(was, item) {
+      if (shown(was.product) !== shown(item.product)) say.changed(fromTo(was.product, item.product));
+      for (const field of ['store', 'brand', 'quantity', 'barcode']) {
+        say.value(`${nameOf(item)}, ${field}`, was[field], item[field]);
+      }
+      if (was.priceCents === item.priceCents) return;
+      say.value(`${nameOf(item)}, price`, price(was, before.currency), price(item, after.currency));
+    },
+  });
+}
+
+/**
+ * What changed between two plans, matched by id, as [{ kind, place, text }] in the plan's order.
+ * `kind` is 'added', 'removed' or 'changed', and `place` is like ['Rest', 'Lunch']. With no `before`, all is new.
+ */
+export function diffPlans(before, after) {
+  const was = before ?? { currency: after.currency, dayTypes: [], shopItems: [] };
+  const changes = [];
+  const say = reporter(changes, []);
+  const labelOf = (dayType) => named(dayType.label, 'day type');
+  say.prose('Note', was.note, after.note);
+  diffList(say, was.dayTypes, after.dayTypes, {
+    plural: 'Day types',
+    titleOf: (dayType) => `the day type ${dayType.label}`.trim(),
+    compare: (held, dayType) => diffDayType(say.within(labelOf(dayType)), held, dayType),
+  });
+  diffShopping(say.within('Shopping'), was, after);
+  return changes;
+}
