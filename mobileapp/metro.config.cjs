@@ -8,7 +8,10 @@ config.transformer.getTransformOptions = async () => ({
 });
 
 // Metro can't drop unused code. The app draws only Ionicons, and writes its own validation messages.
-const UNUSED = [/^@expo\/vector-icons\/MaterialCommunityIcons$/, /^\.\.\/locales\/index\.c?js$/];
+const UNUSED = [
+  /vector-icons\/(MaterialCommunityIcons|material-design-icons)$/,
+  /^\.\.\/locales\/index\.c?js$/,
+];
 
 config.resolver.resolveRequest = (context, name, platform) =>
   UNUSED.some((pattern) => pattern.test(name))

@@ -1,0 +1,29 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakeApi } from '../fakes/fakeApi.js';
+import { launchApp, letTimePass } from '../support/launchApp.js';
+
+test('a new client links with a pasted code, fills in the intake, and waits for the plan', async () => {
+  const api = createFakeApi({ now: () => Date.now() });
+  const client = api.addUser();
+  api.issueCode(api.addPro().user.id, 'K7M4QX');
+  await launchApp(api, client);
+
+  fireEvent.changeText(await screen.findByLabelText('Link code'), ' k7m-4qx ');
+  fireEvent.press(screen.getByRole('button', { name: 'Link' }));
+  fireEvent.changeText(await screen.findByLabelText('Age'), '34');
+  await letTimePass();
+  fireEvent.press(screen.getByRole('button', { name: 'Save and send' }));
+  expect(await screen.findByText('Must be between 50 and 260 cm')).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText('Height (cm)'), '172,5');
+  fireEvent.press(screen.getByRole('radio', { name: 'Female' }));
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Lactose' }));
+  fireEvent.changeText(screen.getByLabelText('Other intolerances'), ' kiwi, lactose,,');
+  await letTimePass();
+  fireEvent.press(screen.getByRole('button', { name: 'Save and send' }));
+  expect(await screen.findByText('Your professional is preparing your plan')).toBeOnTheScreen();
+  await letTimePass(2000);
+  expect(api.recordsOf(client.user.id)).toMatchObject([
+    { payload: { ageYears: 34, heightCm: 172.5, sex: 'female', intolerances: ['Lactose', 'kiwi'] } },
+  ]);
+});

@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { samplePlan } from '@coachplan/domain/samples';
+import { fireEvent, screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import { createFakeApi } from '../fakes/fakeApi.js';
+import { bringForward, killApp, launchApp, letTimePass, setOnline } from '../support/launchApp.js';
+
+async function openToday() {
+  const api = createFakeApi({ now: () => Date.now() });
+  const client = api.addLinkedClient(samplePlan(randomUUID));
+  await launchApp(api, client);
+  await screen.findByText('Training midday');
+  return { api, client, stored: () => api.recordsOf(client.user.id) };
+}
+
+async function press(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await letTimePass();
+}
+
+test('a tick shows at once, with a haptic, and reaches the server', async () => {
+  const { stored } = await openToday();
+  await press('checkbox', 'Lunch, 13:30');
+  expect(screen.getByRole('checkbox', { name: /^Lunch/ })).toBeChecked();
+  expect(screen.getByText(/^1 of 4 meals done/)).toBeOnTheScreen();
+  expect(Haptics.impactAsync).toHaveBeenCalledWith('light');
+  await letTimePass(2000);
+  expect(stored()).toMatchObject([{ table: 'mealCheck', payload: { date: '2027-01-06', done: true } }]);
+});
+
+test('an offline tick outlives the app, says that it waits, and goes on reconnect', async () => {
+  const { api, stored } = await openToday();
+  await setOnline(false);
+  expect(screen.getByText(/Offline — changes will sync/)).toBeOnTheScreen();
+  await press('checkbox', 'Breakfast, 07:30');
+  await killApp();
+  await launchApp(api);
+  expect(await screen.findByRole('checkbox', { name: 'Breakfast, 07:30, waiting to sync' })).toBeChecked();
+  expect(stored()).toEqual([]);
+  await setOnline(true);
+  expect(await screen.findByRole('checkbox', { name: 'Breakfast, 07:30' })).toBeChecked();
+  expect(stored()).toHaveLength(1);
+});
+
+test('a swap shows its alternative, and can be undone', async () => {
+  await openToday();
+  await press('button', /^Rice/);
+  await press('radio', /Potato/);
+  expect(screen.getByText('Instead of Rice')).toBeOnTheScreen();
+  await press('button', /^Potato/);
+  await press('button', 'Undo swap');
+  expect(screen.getByText('Rice')).toBeOnTheScreen();
+  expect(screen.queryByText('Potato')).toBeNull();
+});
+
+test('a meal of tomorrow cannot be ticked', async () => {
+  await openToday();
+  await press('button', 'Next day');
+  expect(screen.getByRole('checkbox', { name: 'Lunch, 14:00' })).toBeDisabled();
+  await press('button', 'Back to today');
+  expect(screen.getByRole('checkbox', { name: 'Lunch, 13:30' })).toBeEnabled();
+});
+
+test('Today follows midnight when the app is brought forward, but another viewed date stays', async () => {
+  await openToday();
+  jest.setSystemTime(new Date(2027, 0, 7, 7));
+  await bringForward();
+  expect(screen.getByText('Thursday 7 January')).toBeOnTheScreen();
+  await press('button', 'Previous day');
+  jest.setSystemTime(new Date(2027, 0, 8, 7));
+  await bringForward();
+  expect(screen.getByText('Wednesday 6 January')).toBeOnTheScreen();
+});
+
+test('Workout marks and undoes a completion, and follows the chosen day type', async () => {
+  const { stored } = await openToday();
+  await press('tab', 'Workout');
+  await press('button', 'Mark completed');
+  await press('button', 'Completed · Undo');
+  await letTimePass(2000);
+  expect(stored()).toMatchObject([{ table: 'workoutLog', deleted: true }]);
+  await press('tab', 'Today');
+  await press('button', 'Change day');
+  await press('radio', /^Rest/);
+  await press('tab', 'Workout');
+  expect(screen.getByText('Rest day')).toBeOnTheScreen();
+});

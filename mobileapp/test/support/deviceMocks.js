@@ -1,0 +1,56 @@
+import { randomUUID as mockRandomUUID } from 'node:crypto';
+import { device as mockDevice } from './device.js';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener(listener) {
+    mockDevice.netListeners.add(listener);
+    return () => mockDevice.netListeners.delete(listener);
+  },
+}));
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key) => mockDevice.keychain.get(key) ?? null,
+  setItemAsync: async (key, value) => void mockDevice.keychain.set(key, value),
+  deleteItemAsync: async (key) => void mockDevice.keychain.delete(key),
+}));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: () => mockRandomUUID(),
+}));
+jest.mock('expo-haptics', () => ({
+  ImpactFeedbackStyle: { Light: 'light' },
+  impactAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  return {
+    ...actual,
+    __esModule: true,
+    default: {
+      ...actual.default,
+      executionEnvironment: 'standalone',
+      expoConfig: require('../../app.json').expo,
+    },
+  };
+});
+// The real one redraws when its font has loaded, outside any test's control.
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+
+jest.mock('socket.io-client', () => ({ io: (_, { auth }) => mockDevice.api.socket(auth.token) }));
+jest.mock('axios', () => ({
+  create: () => ({
+    request({ headers, method = 'get', ...request }) {
+      const transport = mockDevice.api.transport(headers.Authorization?.replace('Bearer ', ''));
+      return transport({ method, ...request }).catch(({ kind }) =>
+        Promise.reject({ code: kind === 'timeout' ? 'ECONNABORTED' : 'ERR_NETWORK' }),
+      );
+    },
+  }),
+}));
