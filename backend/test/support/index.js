@@ -4,3 +4,4 @@ export * from './people.js';
 export * from './serverProcess.js';
 export * from './sockets.js';
 export * from './testServer.js';
+export * from './useTestServer.js';

@@ -29,3 +29,7 @@ export async function startTestServer(env = {}) {
   }
   return { ...service, settings, db: mongoose.connection.db, api: fetchClient(service.url), stop };
 }
+
+/** A collection's documents, as stored. */
+export const stored = (server, collection, filter = {}) =>
+  server.db.collection(collection).find(filter).toArray();
