@@ -1,6 +1,7 @@
 // The rules. Their zod schemas are in schemas.js, so that the app can launch without loading zod.
 export * from './src/dates.js';
 export * from './src/dayView.js';
+export * from './src/lastWeek.js';
 export * from './src/limits.js';
 export * from './src/money.js';
 export * from './src/opChecks.js';

@@ -6,6 +6,7 @@ import { APP_NAME } from '../constants/wording.js';
 import { SignInScreen } from '../screens/auth/SignInScreen.js';
 import { SignUpScreen } from '../screens/auth/SignUpScreen.js';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen.js';
+import { ClientDetailScreen } from '../screens/clientDetail/ClientDetailScreen.js';
 import { ClientsScreen } from '../screens/clients/ClientsScreen.js';
 import { IntakeScreen } from '../screens/intake/IntakeScreen.js';
 import { LinkCodeScreen } from '../screens/link/LinkCodeScreen.js';
@@ -43,6 +44,7 @@ const SCREENS = {
   },
   pro: {
     Clients: () => ClientsScreen,
+    ClientDetail: () => ClientDetailScreen,
     Settings: () => SettingsScreen,
   },
 };

@@ -1,12 +1,17 @@
 // What a professional sees of their clients. The number of queries doesn't depend on how many there are.
-import { addDays, datesBetween, periodProgress, recordsByDate, versionsNeeded } from '@coachplan/domain';
+import {
+  WEEK_DAYS,
+  addDays,
+  lastWeek,
+  periodProgress,
+  recordsByDate,
+  versionsNeeded,
+} from '@coachplan/domain';
 import { notFound } from '../../errors.js';
 import { todayOf, userById, usersByIds } from '../account/account.service.js';
 import { activeLinksOfUser } from '../links/links.service.js';
 import { clientsWithIntake, firstVisibleDate, intakeOf, progressRecords } from '../logs/logs.service.js';
-import { listingsBy, readOutlines, recentListings } from '../plans/plans.service.js';
-
-const WEEK_DAYS = 7;
+import { listingsOf, readOutlines, recentListings } from '../plans/plans.service.js';
 
 const isLive = (user) => Boolean(user) && !user.deletedAt;
 
@@ -17,6 +22,7 @@ const clientSummary = (link, user, now) => ({
   today: todayOf(user, now),
   lastActivityAt: user.lastActivityAt ?? null,
   lastSyncedAt: user.lastSyncedAt ?? null,
+  lastSyncedOn: user.lastSyncedAt ? todayOf(user, user.lastSyncedAt) : null,
 });
 
 /**
@@ -25,10 +31,9 @@ const clientSummary = (link, user, now) => ({
  */
 function currentRun(link, user, listings, now) {
   const versions = listings.slice(listings.findLastIndex(({ proId }) => proId !== link.proId) + 1);
-  if (versions.length === 0) return { versions, dates: [] };
-  const today = todayOf(user, now);
-  const starts = [addDays(today, 1 - WEEK_DAYS), versions[0].effectiveFrom, todayOf(user, link.createdAt)];
-  return { versions, dates: datesBetween(starts.sort().at(-1), today) };
+  if (versions.length === 0) return { versions, since: null, dates: [] };
+  const since = [versions[0].effectiveFrom, todayOf(user, link.createdAt)].sort().at(-1);
+  return { versions, since, dates: lastWeek(todayOf(user, now), since) };
 }
 
 /** Adds each client's `week` from the same function that Today and Logs use. */
@@ -87,15 +92,24 @@ export async function clientsOf(proId) {
 
 export async function clientDetail(link) {
   const { clientId } = link;
-  const [user, intake, listings] = await Promise.all([
+  const [user, intake, allListings] = await Promise.all([
     userById(clientId),
     intakeOf(clientId),
-    listingsBy(link),
+    listingsOf(clientId),
   ]);
   if (!isLive(user)) throw notFound('That is not one of your clients');
+  const now = new Date();
+  const run = currentRun(link, user, allListings, now);
+  const listings = allListings.filter(({ proId }) => proId === link.proId);
   const ownVersions = listings.map(({ version }) => version);
   return {
-    client: { ...clientSummary(link, user, new Date()), email: user.email, linkedAt: link.createdAt },
+    client: {
+      ...clientSummary(link, user, now),
+      email: user.email,
+      linkedAt: link.createdAt,
+      planVersion: run.versions.at(-1)?.version ?? null,
+      planSince: run.since,
+    },
     intake: intake?.payload ?? null,
     intakeChangedSincePublish: intake?.storedAt > listings.at(-1)?.publishedAt,
     versions: listings.map(({ version, effectiveFrom, publishedAt }) => ({

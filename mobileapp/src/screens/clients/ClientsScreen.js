@@ -1,27 +1,115 @@
-import { Card } from '../../components/Card.js';
-import { QueryFallback } from '../../components/EmptyState.js';
-import { Screen } from '../../components/Screen.js';
+import { useMemo, useState } from 'react';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { EmptyState, QueryFallback } from '../../components/EmptyState.js';
+import { RoundButton } from '../../components/RoundButton.js';
+import { Screen, listContent } from '../../components/Screen.js';
 import { SettingsButton } from '../../components/SettingsButton.js';
-import { Text } from '../../components/Text.js';
+import { Sheet } from '../../components/Sheet.js';
+import { StaleNotice } from '../../components/StaleNotice.js';
 import { TopBar } from '../../components/TopBar.js';
+import { palette, size } from '../../constants/theme.js';
 import { useApiQuery } from '../../hooks/useApi.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
+import { useLiveRefresh } from '../../hooks/useLiveRefresh.js';
+import { ClientRow } from './ClientRow.js';
+import { CodeList } from './CodeList.js';
+import { NewCodeSheet } from './NewCodeSheet.js';
+import { SearchBox } from './SearchBox.js';
+import { searchOver, waitingFirst } from './clientSearch.js';
+import { CODES_URL } from './codeStatus.js';
+
+const CLIENTS_URL = '/pro/clients';
+const SCREENFUL = 6;
+// Each refresh reads every client's week, so a longer list rests longer between them.
+const restMsFor = (clientCount) => 1000 * Math.ceil((clientCount + 1) / 100);
+
+const renderClient = ({ item }) => <ClientRow client={item} />;
+
+function NobodyToShow({ search }) {
+  if (search) return <EmptyState icon="search-outline" title={`No client matches “${search}”`} />;
+  return (
+    <EmptyState
+      icon="people-outline"
+      title="No clients yet"
+      text="Make a code and send it to your client. They appear here when they enter it."
+    />
+  );
+}
 
 export function ClientsScreen() {
-  const query = useApiQuery('/pro/clients');
+  const roster = useApiQuery(CLIENTS_URL);
+  const codes = useApiQuery(CODES_URL);
+  const [search, setSearch] = useState('');
+  const [sheet, setSheet] = useState(null);
+  const clients = roster.data?.clients;
+  const count = clients?.length ?? 0;
+  useLiveRefresh(CLIENTS_URL, { restMs: restMsFor(count) });
+  const find = useMemo(() => searchOver(waitingFirst(clients ?? [])), [clients]);
+
+  const hasCodes = codes.data?.codes.length > 0;
+  const codesBeside = useIsWide() && hasCodes;
+  // Under a long list they would be out of reach.
+  const codesInSheet = !codesBeside && hasCodes && count > SCREENFUL;
+  const codesBelow = !codesBeside && !codesInSheet && !search;
+  const codeList = <CodeList query={codes} />;
+
+  const header = (
+    <>
+      <TopBar title="Clients" subtitle={clients && `${count} linked`}>
+        {codesInSheet ? (
+          <RoundButton
+            icon="key-outline"
+            label="Codes"
+            color={palette.primary}
+            onPress={() => setSheet('codes')}
+          />
+        ) : null}
+        <SettingsButton />
+      </TopBar>
+      {count > 0 || search ? <SearchBox value={search} onChangeText={setSearch} /> : null}
+      <StaleNotice query={roster} />
+    </>
+  );
+  const footer = <Button icon="add" label="New code" onPress={() => setSheet('newCode')} />;
   return (
-    <Screen
-      wide
-      header={
-        <TopBar title="Clients">
-          <SettingsButton />
-        </TopBar>
-      }
-    >
-      {query.data?.clients.map((client) => (
-        <Card key={client.id}>
-          <Text variant="cardTitle">{client.displayName}</Text>
-        </Card>
-      )) ?? <QueryFallback query={query} />}
+    <Screen wide scroll={false} header={header} footer={footer}>
+      {clients ? (
+        <View style={styles.columns}>
+          <FlatList
+            data={find(search)}
+            renderItem={renderClient}
+            initialNumToRender={12}
+            windowSize={7}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            ListEmptyComponent={<NobodyToShow search={search.trim()} />}
+            ListFooterComponent={codesBelow ? codeList : null}
+            ListFooterComponentStyle={styles.codesBelow}
+            contentContainerStyle={styles.list}
+          />
+          {codesBeside ? (
+            <ScrollView style={styles.codesBeside} contentContainerStyle={styles.list}>
+              {codeList}
+            </ScrollView>
+          ) : null}
+        </View>
+      ) : (
+        <QueryFallback query={roster} />
+      )}
+      {sheet === 'newCode' ? <NewCodeSheet onClose={() => setSheet(null)} /> : null}
+      {sheet === 'codes' ? (
+        <Sheet title="Codes" onClose={() => setSheet(null)}>
+          {codeList}
+        </Sheet>
+      ) : null}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  list: { ...listContent, gap: 10 },
+  codesBelow: { paddingTop: size.gap },
+  codesBeside: { flexGrow: 0, flexBasis: 400 },
+});

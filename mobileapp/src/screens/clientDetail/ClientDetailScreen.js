@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button } from '../../components/Button.js';
+import { EmptyState, QueryFallback } from '../../components/EmptyState.js';
+import { Screen } from '../../components/Screen.js';
+import { StaleNotice } from '../../components/StaleNotice.js';
+import { TopBar } from '../../components/TopBar.js';
+import { isOutOfTouch, notSyncedText, timeAgo } from '../../constants/activityWording.js';
+import { useClientDetail } from '../../hooks/useClientPage.js';
+import { useNow } from '../../hooks/useNow.js';
+import { IntakeTab } from './IntakeTab.js';
+import { LogsTab } from './LogsTab.js';
+import { PlanTab } from './PlanTab.js';
+import { TabStrip } from './TabStrip.js';
+
+// A tab with `ownList` scrolls by itself, and has no room for the plan's button.
+const TABS = {
+  Intake: { Content: IntakeTab },
+  Plan: { Content: PlanTab },
+  Logs: { Content: LogsTab, ownList: true },
+};
+
+function firstTab({ planVersion, unread }) {
+  if (planVersion === null) return 'Intake';
+  return unread > 0 ? 'Messages' : 'Logs';
+}
+
+function ClientBar({ client }) {
+  const now = useNow();
+  const isSynced = client.lastSyncedAt && !isOutOfTouch(client);
+  const subtitle = isSynced ? `Synced ${timeAgo(client.lastSyncedAt, now)}` : notSyncedText(client);
+  return <TopBar back title={client.displayName} subtitle={subtitle} />;
+}
+
+function ClientPage({ query }) {
+  const navigation = useNavigation();
+  const { client } = query.data;
+  const [tab, setTab] = useState(firstTab(client));
+  const { Content, ownList } = TABS[tab];
+  const header = (
+    <>
+      <ClientBar client={client} />
+      <TabStrip
+        names={Object.keys(TABS)}
+        active={tab}
+        unread={{ Messages: client.unread }}
+        onChange={setTab}
+      />
+      <StaleNotice query={query} />
+    </>
+  );
+  const planButton = (
+    <Button
+      icon="create-outline"
+      label={client.planVersion === null ? 'Build plan' : 'Edit plan'}
+      onPress={() => navigation.navigate('PlanEditor', { clientId: client.id })}
+    />
+  );
+  return (
+    <Screen wide scroll={!ownList} header={header} footer={ownList ? null : planButton}>
+      <Content detail={query.data} />
+    </Screen>
+  );
+}
+
+export function ClientDetailScreen({ route }) {
+  const query = useClientDetail(route.params.clientId);
+  if (query.data) return <ClientPage key={query.data.client.linkId} query={query} />;
+  return (
+    <Screen wide header={<TopBar back title="Client" />}>
+      {query.data === null ? (
+        <EmptyState
+          icon="unlink-outline"
+          title="This client is no longer linked to you"
+          text="Their page opens again if they enter a new code of yours."
+        />
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </Screen>
+  );
+}

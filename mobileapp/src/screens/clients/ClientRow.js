@@ -1,0 +1,79 @@
+import { percentDone } from '@coachplan/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from 'react-native-paper';
+import { Card } from '../../components/Card.js';
+import { Initials } from '../../components/Initials.js';
+import { Pill } from '../../components/Pill.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { isOutOfTouch, notSyncedText, timeAgo } from '../../constants/activityWording.js';
+import { palette, tones } from '../../constants/theme.js';
+import { useNow } from '../../hooks/useNow.js';
+
+const ON_TRACK_PERCENT = 70;
+
+function activityText(client, now) {
+  const ago = client.lastActivityAt && timeAgo(client.lastActivityAt, now);
+  if (client.planVersion === null) {
+    return [client.hasIntake ? 'Intake in' : 'No intake yet', ago].filter(Boolean).join(' · ');
+  }
+  if (isOutOfTouch(client)) return notSyncedText(client);
+  return ago ? `Active ${ago}` : 'No activity yet';
+}
+
+function WeekShare({ percent }) {
+  return (
+    <View style={styles.share}>
+      <Text variant="cardTitle" color={percent >= ON_TRACK_PERCENT ? palette.success : palette.warning}>
+        {percent}%
+      </Text>
+      <Text variant="caption">7 days</Text>
+    </View>
+  );
+}
+
+export const ClientRow = memo(function ClientRow({ client }) {
+  const navigation = useNavigation();
+  const activity = activityText(client, useNow());
+  const needsPlan = client.planVersion === null;
+  const percent = percentDone(client.week);
+  const spoken = [
+    client.displayName,
+    activity,
+    client.unread > 0 && `${client.unread} unread`,
+    needsPlan && 'Needs plan',
+    percent !== null && `${percent}% of meals done in 7 days`,
+  ];
+  return (
+    <Touchable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
+    >
+      <Card style={styles.card}>
+        <Initials name={client.displayName} />
+        <View style={styles.words}>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {client.displayName}
+          </Text>
+          <Text variant="caption">{activity}</Text>
+        </View>
+        {client.unread > 0 ? (
+          <Badge size={22} style={styles.unread}>
+            {client.unread}
+          </Badge>
+        ) : null}
+        {needsPlan ? <Pill label="Needs plan" tone={tones.warning} /> : null}
+        {percent === null ? null : <WeekShare percent={percent} />}
+      </Card>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, gap: 10, paddingVertical: 12 },
+  words: { flex: 1 },
+  unread: { alignSelf: 'center', backgroundColor: palette.primary, color: palette.onDark, fontWeight: '700' },
+  share: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,74 @@
+import { LIMITS } from '@coachplan/domain';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { Hero } from '../../components/Hero.js';
+import { LabelledInput } from '../../components/LabelledInput.js';
+import { Notice } from '../../components/Notice.js';
+import { Sheet } from '../../components/Sheet.js';
+import { Text } from '../../components/Text.js';
+import { palette } from '../../constants/theme.js';
+import { useApiMutation } from '../../hooks/useApi.js';
+import { useCodeSharing } from '../../hooks/useCodeSharing.js';
+import { useNow } from '../../hooks/useNow.js';
+import { CODES_URL, codeText } from './codeStatus.js';
+
+function IssuedCode({ entry }) {
+  const { copied, failure, copy, share } = useCodeSharing(entry.code);
+  const now = useNow();
+  return (
+    <>
+      <Hero style={styles.hero}>
+        <Text selectable testID="new-code" variant="title" color={palette.onDark} style={styles.code}>
+          {entry.code}
+        </Text>
+        <Text variant="caption" color={palette.heroSubtext}>
+          {codeText(entry, now)}
+        </Text>
+      </Hero>
+      <Notice tone="error" text={failure} />
+      {share ? <Button icon="share-outline" label="Share" onPress={share} /> : null}
+      <Button
+        variant={share ? 'outlined' : 'primary'}
+        icon={copied ? 'checkmark' : 'copy-outline'}
+        label={copied ? 'Copied' : 'Copy code'}
+        onPress={copy}
+      />
+    </>
+  );
+}
+
+export function NewCodeSheet({ onClose }) {
+  const [label, setLabel] = useState('');
+  const issue = useApiMutation((data) => ({ method: 'post', url: CODES_URL, data }), {
+    refreshes: [CODES_URL],
+  });
+  const create = () => issue.isPending || issue.mutate({ label: label.trim() });
+  return (
+    <Sheet title="New code" subtitle="It links one client to you, within 7 days." onClose={onClose}>
+      {issue.data ? (
+        <IssuedCode entry={issue.data} />
+      ) : (
+        <>
+          <LabelledInput
+            label="Who is it for? (optional)"
+            hint="Only you see this."
+            maxLength={LIMITS.nameChars}
+            autoCapitalize="words"
+            enterKeyHint="done"
+            value={label}
+            onChangeText={setLabel}
+            onSubmitEditing={create}
+          />
+          <Notice tone="error" text={issue.error?.message} />
+          <Button label="Create code" busy={issue.isPending} onPress={create} />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: 4 },
+  code: { fontSize: 34, letterSpacing: 6 },
+});
