@@ -54,19 +54,18 @@ export async function planJson(epoch, clientId, { id, proId = null, version, pub
 
 /**
  * For many clients in one query, a Map from each to
- *   recent       their listings that took effect on `fromDate` or later, and the one before those
- *   foreignUpTo  their newest version that `proId` didn't write, or 0
+ *   recent   their listings that took effect on `fromDate` or later, and the one before those
+ *   foreign  the numbers of their versions that `proId` didn't write
  */
 export async function recentListings(proId, clientIds, fromDate) {
   const where = (cond) => ({ $filter: { input: '$versions', cond } });
   const recentCount = { $size: where({ $gte: ['$$this.effectiveFrom', fromDate] }) };
   const projection = {
     recent: { $slice: ['$versions', { $subtract: [-1, recentCount] }] },
-    foreign: { $last: where({ $ne: ['$$this.proId', proId] }) },
+    foreign: { $map: { input: where({ $ne: ['$$this.proId', proId] }), in: '$$this.version' } },
   };
   const lists = await findByIds(PlanList, clientIds, { projection });
-  const summary = ({ recent = [], foreign } = {}) => ({ recent, foreignUpTo: foreign?.version ?? 0 });
-  return new Map(clientIds.map((id) => [id, summary(lists.get(id))]));
+  return new Map(clientIds.map((id) => [id, lists.get(id) ?? { recent: [], foreign: [] }]));
 }
 
 /** Reads the outlines of [{ clientId, version }] in one query. Gives `(clientId, version) => outline`. */

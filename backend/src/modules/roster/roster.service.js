@@ -43,8 +43,8 @@ async function withWeeks(clients) {
     .map(({ row, dates }) => ({ clientId: row.id, from: dates[0], to: dates.at(-1) }));
   const records = await progressRecords(periods);
 
-  const histories = clients.map(({ row, versions, foreignUpTo }) => {
-    const own = (records.get(row.id) ?? []).filter(({ payload }) => payload.planVersion > foreignUpTo);
+  const histories = clients.map(({ row, versions, foreign }) => {
+    const own = (records.get(row.id) ?? []).filter(({ payload }) => !foreign.includes(payload.planVersion));
     const byDate = recordsByDate(own);
     return { today: row.today, versions, recordsOn: (date) => byDate.get(date) };
   });
@@ -77,7 +77,7 @@ export async function clientsOf(proId) {
     .filter(({ clientId }) => isLive(users.get(clientId)))
     .map((link) => {
       const user = users.get(link.clientId);
-      const { recent, foreignUpTo } = listings.get(user.id);
+      const { recent, foreign } = listings.get(user.id);
       const { versions, dates } = currentRun(link, user, recent, now);
       const row = {
         ...clientSummary(link, user, now),
@@ -85,7 +85,7 @@ export async function clientsOf(proId) {
         planVersion: versions.at(-1)?.version ?? null,
         unread: 0,
       };
-      return { row, versions, dates, foreignUpTo };
+      return { row, versions, dates, foreign };
     });
   return (await withWeeks(clients)).sort((a, b) => a.displayName.localeCompare(b.displayName));
 }
