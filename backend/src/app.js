@@ -8,9 +8,11 @@ import { errorHandler } from './middleware/errorHandler.js';
 import { storeGate } from './middleware/storeGate.js';
 import { accountRoutes } from './modules/account/account.routes.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
+import { googleRoutes } from './modules/google/google.routes.js';
 import { linksRoutes } from './modules/links/links.routes.js';
 import { logsRoutes } from './modules/logs/logs.routes.js';
 import { plansRoutes } from './modules/plans/plans.routes.js';
+import { recoveryRoutes } from './modules/recovery/recovery.routes.js';
 import { rosterRoutes } from './modules/roster/roster.routes.js';
 import { webApp } from './webApp.js';
 
@@ -21,6 +23,8 @@ const MODULES = [
   plansRoutes,
   authRoutes,
   accountRoutes,
+  recoveryRoutes,
+  googleRoutes,
   linksRoutes,
   rosterRoutes,
 ];

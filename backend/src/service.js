@@ -1,8 +1,11 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { isIPv6 } from 'node:net';
+import { setTimeout as pause } from 'node:timers/promises';
 import { setFlagsFromString } from 'node:v8';
 import { buildApp } from './app.js';
+import { backgroundSettled } from './jobs/background.js';
+import { startSweeping } from './jobs/erasureSweep.js';
 import { migrate } from './migrations/index.js';
 import { useSigningSecret } from './modules/auth/tokens.js';
 import { openHub } from './realtime/hub.js';
@@ -56,12 +59,15 @@ export async function startService(settings) {
     await loadSecret();
     for (const socket of hub.io.sockets.sockets.values()) socket.conn.close();
   });
+  const stopSweeping = startSweeping(settings);
 
   async function stop() {
+    stopSweeping();
     stopFollowing();
     const closed = closeServer(server);
     hub.io.engine.close();
     await closed;
+    await Promise.race([backgroundSettled(), pause(STOP_GRACE_MS, null, { ref: false })]);
     await hub.close();
   }
   return { url, port: server.address().port, app, stop };

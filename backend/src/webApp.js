@@ -20,8 +20,6 @@ const securityHeaders = helmet({
       upgradeInsecureRequests: null,
     },
   },
-  // Google sign-in returns through a pop-up, which must be able to reach its opener.
-  crossOriginOpenerPolicy: false,
 });
 
 function setCacheHeader(response, file) {

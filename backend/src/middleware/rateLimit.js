@@ -10,9 +10,9 @@ export const byEmail = (req) => req.input.email;
 
 /**
  * Allows `limit` requests in 15 minutes for each `key(req)`. `what` names them in the refusal.
- * With `onlyStatus`, only answers of that status count.
+ * With `onlyStatus`, only answers of that status count. `onLimit(req, res)` answers in the refusal's place.
  */
-export function limitRate(settings, { name, what, limit, key, onlyStatus }) {
+export function limitRate(settings, { name, what, limit, key, onlyStatus, onLimit }) {
   return rateLimit({
     windowMs: WINDOW_MS,
     limit: Math.ceil(limit * settings.rateLimitScale),
@@ -22,6 +22,7 @@ export function limitRate(settings, { name, what, limit, key, onlyStatus }) {
     requestWasSuccessful: (_req, res) => res.statusCode !== onlyStatus,
     legacyHeaders: false,
     handler(req, res, next) {
+      if (onLimit) return onLimit(req, res);
       const seconds = Math.max(1, Math.ceil((req.rateLimit.resetTime - Date.now()) / 1000));
       const minutes = Math.ceil(seconds / 60);
       res.set('Retry-After', String(seconds));

@@ -5,6 +5,13 @@ const RateCount = defineModel('ratecounts', { hits: Number, resetAt: Date }, [
   [{ resetAt: 1 }, { expireAfterSeconds: 0 }],
 ]);
 
+// Hashed, so that no email or address is kept.
+const hashOf = (key) => createHash('sha256').update(key).digest('base64url');
+
+/** Drops what every limit has counted for this key. */
+export const forgetRateCounts = (key, session) =>
+  RateCount.deleteMany({ _id: new RegExp(`:${hashOf(key)}$`) }, { session });
+
 /** A fixed-window store for express-rate-limit that all processes share. */
 export class RateLimitStore {
   constructor(name) {
@@ -15,9 +22,8 @@ export class RateLimitStore {
     this.windowMs = windowMs;
   }
 
-  // Hashed, so that no email or address is kept.
   filterFor(key) {
-    return { _id: this.prefix + createHash('sha256').update(key).digest('base64url') };
+    return { _id: this.prefix + hashOf(key) };
   }
 
   async increment(key) {

@@ -10,14 +10,15 @@ import { fetchClient } from './fetchClient.js';
 
 /**
  * The real service in this process, on a free port and an empty database. `env` overrides settings,
- * by their variables' names. Only one can run in a process at a time.
+ * by their variables' names, and `overrides` those that have no variable.
+ * Only one can run in a process at a time.
  * Gives { url, app, settings, db, api, stop }: `db` is the driver's, and `api` is signed out.
  */
-export async function startTestServer(env = {}) {
+export async function startTestServer(env = {}, overrides = {}) {
   const tempDir = await mkdtemp(path.join(tmpdir(), 'coachplan-test-'));
   const given = readSettings({ MONGOD_BIN: process.env.MONGOD_BIN, PORT: '0', DATA_DIR: tempDir, ...env });
   const mongod = given.mongoUri ? null : await startLocalMongod(given);
-  const settings = { ...given, mongoUri: given.mongoUri ?? mongod.uri };
+  const settings = { ...given, ...overrides, mongoUri: given.mongoUri ?? mongod.uri };
   const database = await openDatabase(settings);
   const service = await startService(settings);
 

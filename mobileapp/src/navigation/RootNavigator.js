@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ScreenBoundary } from '../components/ScreenBoundary.js';
 import { palette } from '../constants/theme.js';
 import { APP_NAME } from '../constants/wording.js';
+import { RecoveryScreen } from '../screens/auth/RecoveryScreen.js';
+import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen.js';
 import { SignInScreen } from '../screens/auth/SignInScreen.js';
 import { SignUpScreen } from '../screens/auth/SignUpScreen.js';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen.js';
@@ -49,6 +51,9 @@ const SCREENS = {
   },
 };
 
+// A mailed link may open in a browser that is signed in.
+const IN_ANY_STATE = { Recovery: () => RecoveryScreen, ResetPassword: () => ResetPasswordScreen };
+
 function stateOf(account, intakeDue) {
   if (!account) return 'guest';
   if (account.user.role === 'pro') return 'pro';
@@ -60,7 +65,7 @@ const guarded = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
 
 export function RootNavigator({ account, intakeDue }) {
   const state = stateOf(account, intakeDue);
-  const screens = SCREENS[state];
+  const screens = { ...SCREENS[state], ...IN_ANY_STATE };
   // A change of state or of professional starts afresh at home.
   const fresh = `${state} ${account?.link?.id}`;
   return (

@@ -4,7 +4,8 @@ import { Platform } from 'react-native';
 const PATHS = {
   SignIn: 'sign-in',
   SignUp: 'sign-up',
-  Recovery: 'recover',
+  // The email that sign-in passes on stays out of the browser's history.
+  Recovery: { path: 'recover', stringify: { email: () => undefined } },
   ResetPassword: 'reset',
   Tabs: {
     screens: { Today: '', Workout: 'workout', Shopping: 'shopping', Weight: 'weight', Messages: 'messages' },

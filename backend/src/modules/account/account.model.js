@@ -5,6 +5,9 @@ export const User = defineModel(
   {
     email: String,
     passwordHash: String,
+    googleSub: String,
+    // By a reset link or by Google. Signing up proves nothing.
+    emailProven: Boolean,
     role: { type: String, enum: ['client', 'pro'] },
     displayName: String,
     timeZone: String,
@@ -17,5 +20,9 @@ export const User = defineModel(
     // Raised only to make transactions about this user conflict.
     holds: Number,
   },
-  [[{ email: 1 }, { unique: true, sparse: true }]],
+  [
+    [{ email: 1 }, { unique: true, sparse: true }],
+    [{ googleSub: 1 }, { unique: true, sparse: true }],
+    [{ deletedAt: 1 }, { sparse: true }],
+  ],
 );

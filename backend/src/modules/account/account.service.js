@@ -59,6 +59,8 @@ export const userById = async (id, session) => (await usersByIds([id], session))
 /** With the password hash. */
 export const userByEmail = async (email) => toUser(await User.findOne({ email, deletedAt: null }).lean());
 
+export const userByGoogleSub = async (googleSub) => toUser(await User.findOne({ googleSub }).lean());
+
 /** The user after the change, or null when the account is gone. */
 export async function updateUser(id, changes, session) {
   const options = { session, returnDocument: 'after', projection: { passwordHash: 0 } };
@@ -83,3 +85,9 @@ export function saveChangeCounts(counts, now, session) {
   }));
   return User.collection.bulkWrite(updates, { session });
 }
+
+/** Leaves only the id and `deletedAt`, by which the account's other phones learn to wipe their data. */
+export const reduceToMarker = (id, session) =>
+  User.collection.replaceOne({ _id: id }, { deletedAt: new Date() }, { session });
+
+export const idsDeletedSince = (instant) => User.distinct('_id', { deletedAt: { $gte: instant } });

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS, byteLength } from '@coachplan/domain';
 import bcrypt from 'bcrypt';
 import { ApiError, accountDeleted, unauthorized } from '../../errors.js';
-import { disconnectSignIn, disconnectUser } from '../../realtime/hub.js';
+import { disconnectSignIn } from '../../realtime/hub.js';
 import { coalesce } from '../../store/coalesce.js';
 import { findByIds } from '../../store/defineModel.js';
 import { createUser, publicUser, userByEmail, usersByIds } from '../account/account.service.js';
-import { SignIn } from './auth.model.js';
+import { SignIn, Ticket } from './auth.model.js';
 import { readToken, signToken } from './tokens.js';
 
 const DAY_MS = 86_400_000;
@@ -55,9 +55,10 @@ export async function revokeSignIn(signInId) {
   disconnectSignIn(signInId);
 }
 
-export async function revokeSignInsOf(userId) {
-  await SignIn.deleteMany({ userId });
-  disconnectUser(userId);
+/** Ends a user's sign-ins and single-use tokens. Disconnect their sockets once that has committed. */
+export async function revokeAccessOf(userId, session) {
+  await SignIn.deleteMany({ userId }, { session });
+  await Ticket.deleteMany({ userId }, { session });
 }
 
 const lookUp = coalesce((claims) =>

@@ -96,3 +96,6 @@ export async function redeemCode(clientId, request) {
   if (changes) announceLinks(clientId, changes);
   return describeLink(link, pro);
 }
+
+/** The codes that the user issued, and those that they used, whose labels may name them. */
+export const eraseCodesOf = (userId) => LinkCode.deleteMany({ $or: [{ proId: userId }, { usedBy: userId }] });

@@ -88,3 +88,5 @@ export async function endLinksOf(userId) {
   const ended = await inTransaction((session) => endLinksWithin(session, userId));
   if (ended.length > 0) announceLinks(userId, { ended });
 }
+
+export const eraseLinksOf = (userId) => Link.deleteMany(involving(userId));

@@ -69,3 +69,5 @@ export async function clientsWithIntake(clientIds) {
   const intakes = await findByIds(LogRecord, clientIds.map(intakeId), { projection: { deleted: 1 } });
   return new Set(clientIds.filter((id) => intakes.get(intakeId(id))?.deleted === false));
 }
+
+export const eraseRecordsOf = (clientId) => LogRecord.deleteMany({ clientId });

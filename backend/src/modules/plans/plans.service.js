@@ -2,7 +2,7 @@
 import { LRUCache } from 'lru-cache';
 import { coalesce } from '../../store/coalesce.js';
 import { findByIds } from '../../store/defineModel.js';
-import { Plan, PlanList, planId } from './plans.model.js';
+import { Draft, Plan, PlanList, planId } from './plans.model.js';
 
 // In characters of JSON. A parsed plan and its index take a few times that.
 const CACHE_SIZE = 8_000_000;
@@ -74,4 +74,16 @@ export async function readOutlines(wanted) {
   const stored = await findByIds(Plan, ids, { projection: { outline: 1 } });
   const outlines = new Map(Array.from(stored, ([id, { outline }]) => [id, JSON.parse(outline)]));
   return (clientId, version) => outlines.get(planId(clientId, version));
+}
+
+/** A client's plans go. Those that a professional published are their clients', and lose only the author. */
+export async function erasePlansOf(userId) {
+  await Draft.deleteMany({ $or: [{ proId: userId }, { clientId: userId }] });
+  await PlanList.deleteOne({ _id: userId });
+  await Plan.deleteMany({ clientId: userId });
+  await PlanList.updateMany(
+    { 'versions.proId': userId },
+    { $unset: { 'versions.$[theirs].proId': 1 } },
+    { arrayFilters: [{ 'theirs.proId': userId }] },
+  );
 }

@@ -30,6 +30,11 @@ export function SignInScreen({ navigation }) {
         />
         <Notice tone="error" text={form.failure} />
         <Button label="Sign in" busy={form.submitting} onPress={form.submit} />
+        <Button
+          variant="text"
+          label="Forgot password"
+          onPress={() => navigation.navigate('Recovery', { email: form.values.email })}
+        />
       </Card>
       <Button variant="text" label="New here? Sign up" onPress={() => navigation.navigate('SignUp')} />
     </AuthFrame>

@@ -1,0 +1,54 @@
+import { LIMITS } from '@coachplan/domain';
+import { resetSchema } from '@coachplan/domain/schemas';
+import { AuthFrame } from '../../components/AuthFrame.js';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { Notice } from '../../components/Notice.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useRecovery } from '../../hooks/useRecovery.js';
+import { useSessionStore } from '../../stores/session.js';
+import { PasswordInput } from './credentialInputs.js';
+
+const schema = resetSchema.pick({ password: true });
+
+function Changed({ navigation }) {
+  const signedIn = useSessionStore((state) => state.status === 'signedIn');
+  return (
+    <AuthFrame icon="checkmark" title="Password changed" subtitle="Sign in again on each of your devices.">
+      {signedIn ? (
+        <Button label="Continue" onPress={navigation.goBack} />
+      ) : (
+        <Button label="Sign in" onPress={() => navigation.replace('SignIn')} />
+      )}
+    </AuthFrame>
+  );
+}
+
+export function ResetPasswordScreen({ navigation, route }) {
+  const token = route.params?.token ?? '';
+  const { resetPassword, usedToken } = useRecovery();
+  const form = useForm({
+    initialValues: { password: '' },
+    schema,
+    onSubmit: ({ password }) => resetPassword({ token, password }),
+  });
+  if (token === usedToken) return <Changed navigation={navigation} />;
+  return (
+    <AuthFrame back icon="lock-closed" title="Choose a new password">
+      <Card>
+        <PasswordInput
+          label="New password"
+          {...form.field('password')}
+          hint={`At least ${LIMITS.passwordMinChars} characters`}
+          autoComplete="new-password"
+          onSubmitEditing={form.submit}
+        />
+        <Notice tone="error" text={form.failure} />
+        <Button label="Save password" busy={form.submitting} onPress={form.submit} />
+      </Card>
+      {form.failure ? (
+        <Button variant="text" label="Ask for a new link" onPress={() => navigation.replace('Recovery')} />
+      ) : null}
+    </AuthFrame>
+  );
+}
