@@ -2,6 +2,9 @@ import { messagesByPath } from '@coachplan/domain/schemas';
 import { useFormik } from 'formik';
 import { useState } from 'react';
 
+// A field blurs as a press begins. Its error waits, or it would push the control from under the finger.
+const PRESS_MS = 300;
+
 /** Runs each parser ({ value } or { error }) over its typed text, then the schema over the result. */
 function read(values, parsers, schema) {
   const typed = { ...values };
@@ -57,8 +60,7 @@ export function useForm({ initialValues, schema, parsers = {}, onSubmit }) {
       value: formik.values[name],
       error: errorOf(name),
       onChangeText: (text) => formik.setFieldValue(name, text),
-      // An error under a field that was only passed through would move the button being pressed.
-      onBlur: () => formik.values[name] !== '' && formik.setFieldTouched(name),
+      onBlur: () => formik.values[name] !== '' && setTimeout(() => formik.setFieldTouched(name), PRESS_MS),
     }),
   };
 }

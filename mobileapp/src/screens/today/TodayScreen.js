@@ -4,6 +4,7 @@ import { NotHereYet, PlanGate } from '../../components/PlanGate.js';
 import { Screen } from '../../components/Screen.js';
 import { useViewedDay } from '../../hooks/useViewedDay.js';
 import { DayMeals } from './DayMeals.js';
+import { PlanUpdateNotice } from './PlanUpdateNotice.js';
 import { WeekStrip } from './WeekStrip.js';
 
 function ViewedDay() {
@@ -15,6 +16,7 @@ function ViewedDay() {
   );
   return (
     <Screen header={header}>
+      <PlanUpdateNotice />
       <IntakeReminder />
       {day ? (
         <DayMeals
