@@ -30,18 +30,22 @@ async function launch(binary, folder, port, signal) {
 /** Joins the mongod that has this folder open, or starts one: on `fixedPort` if given, else where it can. */
 async function joinOrLaunch({ folder, mongodBin, fixedPort, signal }) {
   for (let spawns = 0; spawns < MAX_SPAWNS && !signal.aborted; spawns += 1) {
-    const recorded = fixedPort ?? folder.recordedPort();
-    const taken = recorded && !(await isPortFree(recorded));
-    const joined = taken && (await holdMongod(folder, recorded, 3000));
-    if (joined) return { holder: joined, port: recorded };
+    let freePort = null;
+    for (const port of fixedPort ? [fixedPort] : folder.ports.list()) {
+      if (await isPortFree(port)) {
+        freePort = port;
+        continue;
+      }
+      const holder = await holdMongod(folder, port, 3000);
+      if (holder) return { holder, port };
+    }
 
     const binary = await findMongod(mongodBin);
-    const port = fixedPort ?? (recorded && !taken ? recorded : await tryPort());
+    const port = fixedPort ?? freePort ?? (await tryPort());
     // Recorded first, so that a mongod left behind by a kill can always be found.
-    folder.recordPort(port);
+    folder.ports.add(port);
     const holder = await launch(binary, folder, port, signal);
     if (holder) return { holder, port };
-    if (recorded) folder.recordPort(recorded);
     await sleep(250 * spawns);
   }
   throw new SetupError(`The database did not start. Its log is ${folder.logFile}`);
@@ -50,6 +54,7 @@ async function joinOrLaunch({ folder, mongodBin, fixedPort, signal }) {
 async function bringUp(options) {
   const signal = AbortSignal.timeout(START_TIMEOUT_MS);
   const { holder, port } = await joinOrLaunch({ ...options, signal });
+  options.folder.ports.keepOnly(port);
   for (;;) {
     try {
       await makeWritable(holder, options.folder, port, signal);

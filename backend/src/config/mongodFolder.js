@@ -5,33 +5,42 @@ import { SetupError } from './setupError.js';
 
 const MAX_LOG_BYTES = 10_000_000;
 
-/** Writes beside `file` and then moves into place, so that a kill never leaves half a file. */
-function writeWhole(file, text, moveIntoPlace) {
-  const draft = `${file}.${randomUUID()}`;
-  fs.writeFileSync(draft, text, { mode: 0o600, flush: true });
-  try {
-    moveIntoPlace(draft, file);
-  } finally {
-    fs.rmSync(draft, { force: true });
-  }
-}
-
 function keepSecret(keyFile) {
-  try {
-    // Linking fails where renaming would replace, so two first starts agree on one secret.
-    if (!fs.existsSync(keyFile)) writeWhole(keyFile, randomBytes(32).toString('hex'), fs.linkSync);
-  } catch (error) {
-    if (error.code !== 'EEXIST') throw error;
+  if (!fs.existsSync(keyFile)) {
+    const draft = `${keyFile}.${randomUUID()}`;
+    fs.writeFileSync(draft, randomBytes(32).toString('hex'), { mode: 0o600, flush: true });
+    try {
+      // A link appears whole and never replaces a file, so two first starts agree on one secret.
+      fs.linkSync(draft, keyFile);
+    } catch (error) {
+      if (error.code !== 'EEXIST') throw error;
+    } finally {
+      fs.rmSync(draft);
+    }
   }
   fs.chmodSync(keyFile, 0o600);
   return fs.readFileSync(keyFile, 'utf8').trim();
+}
+
+/** An empty file for each port that a mongod of this folder may be on. Racing starts each add their own. */
+function portRecords(dir) {
+  fs.mkdirSync(dir, { recursive: true });
+  const list = () => fs.readdirSync(dir).map(Number).filter(Boolean);
+  return {
+    list,
+    add: (port) => fs.writeFileSync(path.join(dir, String(port)), ''),
+    keepOnly(port) {
+      for (const other of list())
+        if (other !== port) fs.rmSync(path.join(dir, String(other)), { force: true });
+    },
+  };
 }
 
 function prepare(dataDir) {
   fs.mkdirSync(path.join(dataDir, 'db/files'), { recursive: true, mode: 0o700 });
   const root = fs.realpathSync(path.join(dataDir, 'db'));
   fs.chmodSync(root, 0o700);
-  const [dbPath, keyFile, portFile, logFile] = ['files', 'key', 'port', 'mongod.log'].map((name) =>
+  const [dbPath, keyFile, portsDir, logFile] = ['files', 'key', 'ports', 'mongod.log'].map((name) =>
     path.join(root, name),
   );
   if (fs.statSync(logFile, { throwIfNoEntry: false })?.size > MAX_LOG_BYTES) fs.truncateSync(logFile);
@@ -41,8 +50,7 @@ function prepare(dataDir) {
     keyFile,
     logFile,
     secret: keepSecret(keyFile),
-    recordedPort: () => (fs.existsSync(portFile) && Number(fs.readFileSync(portFile, 'utf8'))) || null,
-    recordPort: (port) => writeWhole(portFile, String(port), fs.renameSync),
+    ports: portRecords(portsDir),
   };
 }
 

@@ -63,12 +63,11 @@ const variables = z.object({
     .optional(),
 });
 
+export const SETTING_NAMES = Object.keys(variables.shape);
+
 /** Settings from environment variables. An empty one counts as unset; a bad one throws a SetupError. */
 export function readSettings(env = process.env) {
-  const given = Object.keys(variables.shape).map((name) => [
-    name,
-    String(env[name] ?? '').trim() || undefined,
-  ]);
+  const given = SETTING_NAMES.map((name) => [name, String(env[name] ?? '').trim() || undefined]);
   const { data, error } = variables.safeParse(Object.fromEntries(given));
   if (error) throw new SetupError(`${error.issues[0].path[0]} ${error.issues[0].message}.`);
   if (Boolean(data.GOOGLE_CLIENT_ID) !== Boolean(data.GOOGLE_CLIENT_SECRET)) {

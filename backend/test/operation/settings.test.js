@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import path from 'node:path';
+import { test } from 'node:test';
+import { projectRoot } from '../../src/config/paths.js';
+import { readSettings } from '../../src/config/settings.js';
+
+test('with nothing set, the server is local and trusts no proxy', () => {
+  const { port, host, dataDir, trustProxy, google, mongoUri, rateLimitScale } = readSettings({ PORT: ' ' });
+  assert.deepEqual(
+    [port, host, dataDir, trustProxy, google, mongoUri, rateLimitScale],
+    [4000, '127.0.0.1', path.join(projectRoot, 'data'), false, null, undefined, 1],
+  );
+});
+
+test('settings are read as people write them', () => {
+  const { port, host, publicUrl, trustProxy } = readSettings({
+    PORT: ' 8080 ',
+    HOST: '::1',
+    PUBLIC_URL: 'HTTPS://Plans.Example.com/',
+    TRUST_PROXY: '1',
+  });
+  assert.deepEqual([port, host, publicUrl, trustProxy], [8080, '::1', 'https://plans.example.com', 1]);
+  assert.equal(readSettings({ TRUST_PROXY: 'loopback, 10.0.0.0/8' }).trustProxy, 'loopback, 10.0.0.0/8');
+});
+
+for (const [name, value] of [
+  ['PORT', '65536'],
+  ['PORT', '80.5'],
+  ['HOST', 'localhost:4000'],
+  ['MONGO_URI', 'postgres://user:hunter2@localhost'],
+  ['JWT_SECRET', 'hunter2'],
+  ['PUBLIC_URL', 'my.example.org'],
+  ['PUBLIC_URL', 'https://example.org/coach'],
+  ['TRUST_PROXY', 'true'],
+  ['SMTP_URL', 'user:hunter2@mail.example.org'],
+  ['MAIL_FROM', 'Coach'],
+  ['GOOGLE_CLIENT_ID', 'alone'],
+  ['RATE_LIMIT_SCALE', '-1'],
+  ['LOG_LEVEL', 'loud'],
+]) {
+  test(`${name}=${value} is refused in one line that names the setting and not its value`, () => {
+    assert.throws(
+      () => readSettings({ [name]: value }),
+      (error) =>
+        error.name === 'SetupError' &&
+        error.message.startsWith(name) &&
+        !error.message.includes(value) &&
+        !error.message.includes('\n'),
+    );
+  });
+}
