@@ -11,8 +11,11 @@ import { authRoutes } from './modules/auth/auth.routes.js';
 import { googleRoutes } from './modules/google/google.routes.js';
 import { linksRoutes } from './modules/links/links.routes.js';
 import { logsRoutes } from './modules/logs/logs.routes.js';
+import { mediaRoutes } from './modules/media/media.routes.js';
+import { messagesRoutes } from './modules/messages/messages.routes.js';
 import { plansRoutes } from './modules/plans/plans.routes.js';
 import { recoveryRoutes } from './modules/recovery/recovery.routes.js';
+import { pushRoutes } from './modules/push/push.routes.js';
 import { rosterRoutes } from './modules/roster/roster.routes.js';
 import { webApp } from './webApp.js';
 
@@ -27,6 +30,9 @@ const MODULES = [
   googleRoutes,
   linksRoutes,
   rosterRoutes,
+  messagesRoutes,
+  mediaRoutes,
+  pushRoutes,
 ];
 
 function neverCached(_req, res, next) {

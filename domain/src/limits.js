@@ -14,6 +14,7 @@ export const LIMITS = Object.freeze({
   intolerances: 100,
   passwordMinChars: 8,
   passwordMaxBytes: 72,
+  messagesPerPage: 50,
   photoPixels: 1600,
   photoBytes: 2_000_000,
   voiceSeconds: 180,

@@ -12,7 +12,7 @@ export function defineModel(collection, fields, indexes = []) {
 }
 
 // The driver's first batch is 101 documents otherwise, and each further one is a round trip.
-const ONE_BATCH = 1_000_000;
+export const ONE_BATCH = 1_000_000;
 
 /** Plain documents straight from the driver, for paths where Mongoose's casting would show. */
 export const findAll = (model, filter, options) =>

@@ -1,3 +1,4 @@
+export * from './chat.js';
 export * from './crowd.js';
 export * from './fetchClient.js';
 export * from './people.js';

@@ -11,6 +11,7 @@ import { notFound } from '../../errors.js';
 import { todayOf, userById, usersByIds } from '../account/account.service.js';
 import { activeLinksOfUser } from '../links/links.service.js';
 import { clientsWithIntake, firstVisibleDate, intakeOf, progressRecords } from '../logs/logs.service.js';
+import { unreadByLink } from '../messages/messages.service.js';
 import { listingsOf, readOutlines, recentListings } from '../plans/plans.service.js';
 
 const isLive = (user) => Boolean(user) && !user.deletedAt;
@@ -67,10 +68,11 @@ export async function clientsOf(proId) {
   const clientIds = links.map(({ clientId }) => clientId);
   // No client's week starts before this, whatever their zone.
   const earliest = addDays(now.toISOString().slice(0, 10), -WEEK_DAYS);
-  const [users, listings, withIntake] = await Promise.all([
+  const [users, listings, withIntake, unread] = await Promise.all([
     usersByIds(clientIds),
     recentListings(proId, clientIds, earliest),
     clientsWithIntake(clientIds),
+    unreadByLink(proId),
   ]);
 
   const clients = links
@@ -83,7 +85,7 @@ export async function clientsOf(proId) {
         ...clientSummary(link, user, now),
         hasIntake: withIntake.has(user.id),
         planVersion: versions.at(-1)?.version ?? null,
-        unread: 0,
+        unread: unread.get(link.id) ?? 0,
       };
       return { row, versions, dates, foreign };
     });

@@ -1,0 +1,20 @@
+import mongoose from 'mongoose';
+import { defineModel } from '../../store/defineModel.js';
+
+// GridFS's two collections. The driver's upload stream can't join a transaction, so they are
+// written directly, and read through the bucket.
+const BUCKET = 'media';
+
+/** The `_id` is the media key, and `metadata` is { linkId, senderId, kind, contentType }. */
+export const MediaFile = defineModel(
+  `${BUCKET}.files`,
+  { filename: String, length: Number, chunkSize: Number, uploadDate: Date, metadata: Object },
+  [[{ 'metadata.linkId': 1 }]],
+);
+
+export const MediaChunk = defineModel(`${BUCKET}.chunks`, { files_id: String, n: Number, data: Buffer }, [
+  [{ files_id: 1, n: 1 }, { unique: true }],
+]);
+
+export const mediaBucket = () =>
+  new mongoose.mongo.GridFSBucket(mongoose.connection.db, { bucketName: BUCKET });

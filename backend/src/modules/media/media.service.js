@@ -1,0 +1,69 @@
+import { createHash } from 'node:crypto';
+import { notFound } from '../../errors.js';
+import { inTransaction } from '../../store/transaction.js';
+import { holdLink, requireOwnLink } from '../links/links.service.js';
+import { inspect } from './inspect.js';
+import { MediaChunk, MediaFile, mediaBucket } from './media.model.js';
+
+const CHUNK_BYTES = 255 * 1024;
+
+const chunksOf = (key, bytes) =>
+  Array.from({ length: Math.ceil(bytes.length / CHUNK_BYTES) }, (_, n) => ({
+    _id: `${key}|${n}`,
+    files_id: key,
+    n,
+    data: bytes.subarray(n * CHUNK_BYTES, (n + 1) * CHUNK_BYTES),
+  }));
+
+// One transaction that holds the link: a file is stored whole or not at all, and never after the
+// link's end, so an erasure can't miss it.
+async function store(linkId, senderId, bytes) {
+  const metadata = { linkId, senderId, ...(await inspect(bytes)) };
+  // From the content, so that an upload repeated after a lost answer is stored once.
+  const key = createHash('sha256').update(`${linkId}|${senderId}|`).update(bytes).digest('hex');
+  await inTransaction(async (session) => {
+    await holdLink(linkId, session);
+    if (await MediaFile.exists({ _id: key }).session(session)) return;
+    const file = { filename: key, length: bytes.length, chunkSize: CHUNK_BYTES, uploadDate: new Date() };
+    await MediaChunk.collection.insertMany(chunksOf(key, bytes), { session });
+    await MediaFile.collection.insertOne({ _id: key, ...file, metadata }, { session });
+  });
+  return key;
+}
+
+let lastStore = Promise.resolve();
+
+/** Checks and stores the bytes that `read()` gives, one file in memory at a time. Gives the media key. */
+export async function storeMedia(linkId, senderId, read) {
+  await requireOwnLink(linkId, senderId);
+  const stored = lastStore.then(async () => store(linkId, senderId, await read()));
+  lastStore = stored.catch(() => {});
+  return stored;
+}
+
+/** { linkId, senderId, kind, contentType, length }, or null. */
+export async function describeMedia(key) {
+  const file = await MediaFile.findById(key).lean();
+  return file && { ...file.metadata, length: file.length };
+}
+
+/** As `describeMedia`, for one of the two people in its active link. Otherwise a 404. */
+export async function requireOwnMedia(key, userId) {
+  const media = await describeMedia(key);
+  if (!media) throw notFound('That link has ended or is not yours');
+  await requireOwnLink(media.linkId, userId);
+  return media;
+}
+
+/** Bytes `start` to `end`, both included. */
+export const streamMedia = (key, { start, end }) =>
+  mediaBucket().openDownloadStream(key, { start, end: end + 1 });
+
+/** Call it once the links have ended. Chunks go before their file, so a second run finishes a broken one. */
+export async function eraseMediaOfLinks(linkIds) {
+  const files = MediaFile.find({ 'metadata.linkId': { $in: linkIds } }, '_id').lean();
+  for await (const { _id } of files.cursor()) {
+    await MediaChunk.deleteMany({ files_id: _id });
+    await MediaFile.deleteOne({ _id });
+  }
+}

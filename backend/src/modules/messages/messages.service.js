@@ -1,0 +1,105 @@
+import { LIMITS } from '@coachplan/domain';
+import { badRequest, notFound } from '../../errors.js';
+import { emitToLink } from '../../realtime/hub.js';
+import { ONE_BATCH } from '../../store/defineModel.js';
+import { inTransaction } from '../../store/transaction.js';
+import { updateUser } from '../account/account.service.js';
+import { holdLink, requireOwnLink } from '../links/links.service.js';
+import { describeMedia } from '../media/media.service.js';
+import { Message } from './messages.model.js';
+
+const publicMessage = (stored) => ({
+  id: stored._id,
+  linkId: stored.linkId,
+  number: stored.number,
+  senderId: stored.senderId,
+  kind: stored.kind,
+  text: stored.text ?? null,
+  mediaKey: stored.mediaKey ?? null,
+  durationSec: stored.durationSec ?? null,
+  createdAt: stored.createdAt.toISOString(),
+  readAt: stored.readAt?.toISOString() ?? null,
+});
+
+async function checkMedia({ linkId, kind, mediaKey }, senderId) {
+  const media = await describeMedia(mediaKey);
+  if (media?.linkId === linkId && media.senderId === senderId && media.kind === kind) return;
+  const message = `Upload the ${kind === 'photo' ? 'photo' : 'voice note'} to this link first`;
+  throw badRequest(message, { mediaKey: message });
+}
+
+// Holding the link puts a thread's messages in one order, and lets none in after the link's end.
+async function insertOnce(session, fields) {
+  const { _id, linkId, senderId } = fields;
+  await holdLink(linkId, session);
+  const known = await Message.findById(_id, null, { session }).lean();
+  if (known && (known.linkId !== linkId || known.senderId !== senderId)) throw notFound();
+  if (known) return { stored: known, isNew: false };
+
+  const last = await Message.findOne({ linkId }, 'number', { session, sort: { number: -1 } }).lean();
+  const stored = { ...fields, number: (last?.number ?? 0) + 1, createdAt: new Date() };
+  await Message.create([stored], { session });
+  return { stored, isNew: true };
+}
+
+/** Safe to repeat: the message that first took this id stands. */
+export async function sendMessage(id, senderId, content) {
+  const link = await requireOwnLink(content.linkId, senderId);
+  if (content.kind !== 'text') await checkMedia(content, senderId);
+  const isClient = senderId === link.clientId;
+  const fields = { ...content, _id: id, senderId, unreadBy: isClient ? link.proId : link.clientId };
+  const { stored, isNew } = await inTransaction((session) => insertOnce(session, fields));
+
+  const message = publicMessage(stored);
+  if (isNew) emitToLink(link.id, 'message:new', { message });
+  if (isClient) await updateUser(senderId, { $max: { lastActivityAt: stored.createdAt } });
+  return message;
+}
+
+async function numberOf(linkId, id) {
+  const message = await Message.findOne({ _id: id, linkId }, 'number').lean();
+  if (!message) throw notFound('That message is not in this thread');
+  return message.number;
+}
+
+/** Newest first: { messages, more, unread }. */
+export async function pageOfThread(userId, { linkId, before }) {
+  await requireOwnLink(linkId, userId);
+  const older = before && { number: { $lt: await numberOf(linkId, before) } };
+  const [found, unread] = await Promise.all([
+    Message.find({ linkId, ...older })
+      .sort({ number: -1 })
+      .limit(LIMITS.messagesPerPage + 1)
+      .lean(),
+    Message.countDocuments({ unreadBy: userId, linkId }),
+  ]);
+  const messages = found.slice(0, LIMITS.messagesPerPage).map(publicMessage);
+  return { messages, more: found.length > messages.length, unread };
+}
+
+/** Marks what the other person sent as read: all of it, or as far as the message `upTo`. */
+export async function markRead(readerId, { linkId, upTo }) {
+  await requireOwnLink(linkId, readerId);
+  const unread = { unreadBy: readerId, linkId };
+  const seen = upTo && { number: { $lte: await numberOf(linkId, upTo) } };
+  const newest = await Message.findOne({ ...unread, ...seen }, 'number', { sort: { number: -1 } }).lean();
+  if (!newest) return;
+
+  const readAt = new Date().toISOString();
+  const { number } = newest;
+  await Message.updateMany({ ...unread, number: { $lte: number } }, { readAt, $unset: { unreadBy: 1 } });
+  emitToLink(linkId, 'message:read', { linkId, readerId, number, readAt });
+}
+
+/** A Map from link id to how many messages the user has yet to read there, in one query. */
+export async function unreadByLink(userId) {
+  const counts = await Message.collection
+    .aggregate([{ $match: { unreadBy: userId } }, { $sortByCount: '$linkId' }], { batchSize: ONE_BATCH })
+    .toArray();
+  return new Map(counts.map(({ _id, count }) => [_id, count]));
+}
+
+/** Call it once the links have ended. Safe to repeat. */
+export async function eraseMessagesOfLinks(linkIds) {
+  await Message.deleteMany({ linkId: { $in: linkIds } });
+}
