@@ -38,10 +38,10 @@ export async function issueCode(proId, label) {
   }
 }
 
-/** Newest first. */
+/** Newest first. Only current clients are named. */
 export async function codesOf(proId) {
   const codes = await findAll(LinkCode, { proId, revokedAt: null }, { sort: { expiresAt: -1 } });
-  const users = await usersByIds(codes.flatMap(({ usedBy }) => usedBy ?? []));
+  const users = await usersByIds((await activeLinksOfUser(proId)).map(({ clientId }) => clientId));
   return codes.map(({ _id, label, expiresAt, usedBy = null, usedAt = null }) => ({
     code: _id,
     label,

@@ -1,0 +1,28 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { coalesce } from '../src/store/coalesce.js';
+
+test('calls made together share a group, up to its weight', async () => {
+  const call = coalesce(async (items) => items.join(''), { maxWeight: 3, weightOf: (item) => item.length });
+  assert.deepEqual(await Promise.all(['a', 'bb', 'c', 'd'].map(call)), ['abb', 'abb', 'cd', 'cd']);
+});
+
+test('a call never gets the result of a read that started before it', async () => {
+  const store = { value: 'old' };
+  const read = coalesce(async () => {
+    const { value } = store;
+    await nextTurn();
+    return value;
+  });
+  const early = read();
+  await nextTurn();
+  store.value = 'new';
+  assert.deepEqual(await Promise.all([early, read()]), ['old', 'new']);
+});
+
+test('a failure reaches its own group only', async () => {
+  const call = coalesce(async ([item]) => item ?? Promise.reject(new Error('No item')), { maxWeight: 1 });
+  const [failed, next] = await Promise.allSettled([call(null), call('fine')]);
+  assert.deepEqual([failed.reason.message, next.value], ['No item', 'fine']);
+});

@@ -1,0 +1,141 @@
+// Each limit, exactly at it and one past it.
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { LIMITS, addDays, byteLength } from '@coachplan/domain';
+import { samplePlan, sizedPlan } from '@coachplan/domain/samples';
+import {
+  SAMPLE_INTAKE,
+  coachedClient,
+  makeOp,
+  newEmail,
+  ok,
+  outcome,
+  quickClient,
+  sendOps,
+  stored,
+  useTestServer,
+} from './support/index.js';
+
+const server = useTestServer();
+
+const text = (length) => 'x'.repeat(length);
+const copies = (count, part) => Array.from({ length: count }, () => ({ ...part, id: randomUUID() }));
+const weights = (count, skip = 0) =>
+  Array.from({ length: count }, (_, at) =>
+    makeOp('bodyEntry', { date: addDays('2025-01-01', -skip - at), weightKg: 70 }),
+  );
+
+/** `send(size)` must succeed at the limit. Past it, it must give `refusal` with a message that names the limit. */
+async function checkLimit(limit, send, refusal, named = limit.toLocaleString('en')) {
+  await ok(send(limit));
+  const answer = await send(limit + 1);
+  assert.equal(await outcome(answer), refusal);
+  assert.ok(answer.body.error.message.includes(named), answer.body.error.message);
+}
+
+async function draftSaver() {
+  const { client, pro } = await coachedClient(server);
+  const path = `/pro/clients/${client.id}/draft`;
+  return async (plan) => pro.put(path, { baseRevision: (await ok(pro.get(path))).revision, plan });
+}
+
+const firstMeal = (plan) => plan.dayTypes[0].meals[0];
+const session = (plan) => plan.dayTypes[0].session;
+
+const PLAN_LIMITS = {
+  'day types': [31, (plan, size) => (plan.dayTypes = copies(size, plan.dayTypes[1]))],
+  'meals in a day type': [12, (plan, size) => (plan.dayTypes[0].meals = copies(size, firstMeal(plan)))],
+  'items in a meal': [60, (plan, size) => (firstMeal(plan).items = copies(size, firstMeal(plan).items[0]))],
+  exercises: [40, (plan, size) => (session(plan).exercises = copies(size, session(plan).exercises[0]))],
+  'shopping items': [300, (plan, size) => (plan.shopItems = copies(size, plan.shopItems[0]))],
+  'characters in a name': [200, (plan, size) => (firstMeal(plan).name = text(size))],
+  'characters in a food': [1000, (plan, size) => (firstMeal(plan).items[0].food = text(size))],
+  'characters in a note': [4000, (plan, size) => (plan.note = text(size))],
+  'characters in a how-to': [4000, (plan, size) => (session(plan).exercises[0].howTo = text(size))],
+};
+
+for (const [what, [limit, resize]] of Object.entries(PLAN_LIMITS)) {
+  test(`a plan takes ${limit} ${what}, and no more`, async () => {
+    const save = await draftSaver();
+    const saveAt = (size) => {
+      const plan = samplePlan(randomUUID);
+      resize(plan, size);
+      return save(plan);
+    };
+    await checkLimit(limit, saveAt, '400 bad_request');
+  });
+}
+
+test('a plan takes 500 kB, and no more', async () => {
+  const save = await draftSaver();
+  function saveAt(bytes) {
+    const plan = sizedPlan(randomUUID, { dayTypes: 12, meals: 12 });
+    let missing = bytes - byteLength(JSON.stringify(plan));
+    for (const meal of plan.dayTypes.flatMap(({ meals }) => meals)) {
+      meal.note = text(Math.min(missing, LIMITS.noteChars));
+      missing -= meal.note.length;
+    }
+    return save(plan);
+  }
+  await checkLimit(500_000, saveAt, '413 too_large', '500 kB');
+});
+
+test('a body takes 1 MB, and no more', async () => {
+  const client = await quickClient(server);
+  await checkLimit(
+    1_000_000,
+    (size) => client.put('/intake', '{"ops":[]}'.padEnd(size)),
+    '413 too_large',
+    '1 MB',
+  );
+});
+
+test('a batch takes 200 ops, and a larger one stores nothing', async () => {
+  const client = await quickClient(server);
+  await checkLimit(200, (size) => client.put('/body-entries', { ops: weights(size) }), '400 bad_request');
+  assert.equal((await stored(server, 'records', { clientId: client.id })).length, 200);
+});
+
+test('a page holds 2,000 records, and says when there are more', async () => {
+  const client = await quickClient(server);
+  const pull = (cursor = '') => ok(client.get(`/logs/changes?cursor=${cursor}`));
+  for (let sent = 0; sent < 2000; sent += 200) await sendOps(client, weights(200, sent));
+  const whole = await pull();
+  assert.deepEqual([whole.records.length, whole.more], [2000, false]);
+
+  const [last] = await sendOps(client, weights(1, 2000));
+  const first = await pull();
+  const second = await pull(first.cursor);
+  assert.deepEqual(
+    [first.records.length, first.more, second.records, second.more],
+    [2000, true, [last.record], false],
+  );
+});
+
+test('an intake answer takes 4,000 characters, and a weight 20 to 400 kg', async () => {
+  const client = await quickClient(server);
+  const intakes = [4000, 4001].map((size) => makeOp('intake', { ...SAMPLE_INTAKE, goal: text(size) }));
+  const entries = [20, 400, 19.9, 400.1].map((weightKg) =>
+    makeOp('bodyEntry', { date: '2025-01-01', weightKg }),
+  );
+  const results = [...(await sendOps(client, intakes)), ...(await sendOps(client, entries))];
+  const outOfRange = { 'payload.weightKg': 'Must be between 20 and 400 kg' };
+  assert.deepEqual(
+    results.map(({ error }) => error?.fields ?? null),
+    [null, { 'payload.goal': 'Use at most 4,000 characters' }, null, null, outOfRange, outOfRange],
+  );
+});
+
+test("a display name and a code's label take 200 characters", async () => {
+  const { pro } = await coachedClient(server);
+  await checkLimit(200, (size) => pro.put('/account', { displayName: text(size) }), '400 bad_request');
+  await checkLimit(200, (size) => pro.post('/pro/codes', { label: text(size) }), '400 bad_request');
+});
+
+test('a password takes 8 characters to 72 bytes', async () => {
+  const signUp = (password) => server.api.post('/auth/signup', { email: newEmail(), password });
+  await checkLimit(72, (bytes) => signUp('é'.repeat(30) + text(bytes - 60)), '400 bad_request');
+  await ok(signUp(text(8)));
+  assert.deepEqual((await signUp(text(7))).body.error.fields, { password: 'Use at least 8 characters' });
+});

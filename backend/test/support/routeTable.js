@@ -1,0 +1,109 @@
+// Every route of the API, with who may call it and a request that works. The access test and the
+// malformed-input test both run from this, and the access test fails if the app has a route that isn't here.
+import { randomUUID } from 'node:crypto';
+import { planContent } from '@coachplan/domain';
+import { SAMPLE_INTAKE, PASSWORD, makeOp, newEmail, tickOp } from './people.js';
+
+export const SCENE_DATE = '2025-01-06';
+
+// What each caller gets. `ok` is any success, in which nothing of the scene may show to an outsider.
+const signedOut = { stranger: 401 };
+const everyone = (status) => ({
+  client: status,
+  pro: status,
+  otherClient: status,
+  otherPro: status,
+  formerPro: status,
+});
+const ANYONE = { stranger: 'ok', ...everyone('ok') };
+const OWN_ACCOUNT = { ...signedOut, ...everyone('ok') };
+const CLIENTS = { ...signedOut, ...everyone(403), client: 'ok', otherClient: 'ok' };
+const THIS_CLIENT = { ...CLIENTS, otherClient: 404 };
+const PROS = { ...signedOut, ...everyone('ok'), client: 403, otherClient: 403 };
+const THIS_PRO = { ...PROS, otherPro: 404, formerPro: 404 };
+
+const ofClient = (rest) => (scene) => `/pro/clients/${scene.client.id}${rest}`;
+const ops = (makeOne) => (scene) => ({ ops: [makeOne(scene)] });
+
+/**
+ * route      the method and Express's pattern
+ * access     one of the above
+ * path       (scene) => the address, when it isn't the pattern
+ * body       (scene) => the body
+ * endsScene  the call changes what later rows rely on, so they get a new scene
+ */
+export const ROUTES = [
+  { route: 'GET /health', access: ANYONE },
+  {
+    route: 'POST /auth/signup',
+    access: ANYONE,
+    body: () => ({ email: newEmail(), password: PASSWORD, displayName: 'New' }),
+  },
+  {
+    route: 'POST /auth/signin',
+    access: ANYONE,
+    body: ({ bystander }) => ({ email: bystander.email, password: PASSWORD }),
+  },
+  { route: 'POST /auth/signout', access: OWN_ACCOUNT, endsScene: true },
+  { route: 'GET /account', access: OWN_ACCOUNT },
+  {
+    route: 'PUT /account',
+    access: OWN_ACCOUNT,
+    body: () => ({ displayName: 'Renamed', timeZone: 'Europe/Berlin' }),
+  },
+
+  {
+    route: 'POST /link',
+    access: { ...CLIENTS, otherClient: 400 },
+    body: ({ code }) => ({ code, replace: true }),
+  },
+  { route: 'DELETE /link', access: CLIENTS, endsScene: true },
+  { route: 'POST /pro/codes', access: PROS, body: () => ({ label: 'New' }) },
+  { route: 'GET /pro/codes', access: PROS },
+  { route: 'DELETE /pro/codes/:code', access: THIS_PRO, path: ({ openCode }) => `/pro/codes/${openCode}` },
+
+  { route: 'GET /plan', access: CLIENTS, path: () => '/plan?since=7' },
+  { route: 'GET /plan/versions/:version', access: THIS_CLIENT, path: () => '/plan/versions/2' },
+  { route: 'GET /pro/clients/:id/versions/:version', access: THIS_PRO, path: ofClient('/versions/2') },
+  { route: 'GET /pro/clients/:id/draft', access: THIS_PRO, path: ofClient('/draft') },
+  {
+    route: 'PUT /pro/clients/:id/draft',
+    access: THIS_PRO,
+    path: ofClient('/draft'),
+    body: ({ plan }) => ({ baseRevision: 1, plan: planContent(plan) }),
+    endsScene: true,
+  },
+  {
+    route: 'POST /pro/clients/:id/publish',
+    access: THIS_PRO,
+    path: ofClient('/publish'),
+    body: () => ({ revision: 1 }),
+  },
+
+  {
+    route: 'PUT /logs/batch',
+    access: CLIENTS,
+    body: ops(({ plan }) => tickOp(plan, plan.dayTypes[0].meals[0], SCENE_DATE)),
+  },
+  {
+    route: 'PUT /body-entries',
+    access: CLIENTS,
+    body: ops(() => makeOp('bodyEntry', { date: '2025-01-07', weightKg: 70, note: '' })),
+  },
+  { route: 'PUT /intake', access: CLIENTS, body: ops(() => makeOp('intake', SAMPLE_INTAKE)) },
+  { route: 'GET /logs/changes', access: CLIENTS, path: () => `/logs/changes?cursor=${randomUUID()}.0` },
+  {
+    route: 'GET /pro/clients/:id/logs',
+    access: THIS_PRO,
+    path: ofClient(`/logs?from=${SCENE_DATE}&to=${SCENE_DATE}`),
+  },
+
+  { route: 'GET /pro/clients', access: PROS },
+  { route: 'GET /pro/clients/:id', access: THIS_PRO, path: ofClient('') },
+];
+
+/** A row's { method, path, body } in a scene. */
+export function requestOf({ route, path, body }, scene) {
+  const [method, pattern] = route.split(' ');
+  return { method, path: path?.(scene) ?? pattern, body: body?.(scene) };
+}
