@@ -17,3 +17,13 @@ export const measurementsText = (entry) =>
   MEASUREMENTS.filter((field) => entry[field] != null)
     .map((field) => `${BODY_FIELDS[field].label}\u00a0${amountText(entry[field])}\u00a0cm`)
     .join(' · ');
+
+/** The weight, and then any measurements. */
+export const figuresText = (entry) =>
+  [`${amountText(entry.weightKg)} kg`, measurementsText(entry)].filter(Boolean).join(' · ');
+
+/** "+0.4", "−1.2" or "0". */
+export function changeText(change) {
+  const amount = amountText(Math.abs(change));
+  return amount === '0' ? amount : `${change > 0 ? '+' : '−'}${amount}`;
+}

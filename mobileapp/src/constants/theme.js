@@ -60,6 +60,9 @@ export const shadows = {
   bar: '0 -2px 14px rgba(23, 15, 54, 0.08)',
 };
 
+/** The web build's system font, for what it draws outside `Text`. */
+export const WEB_FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
 export const typography = {
   title: { fontSize: 24, fontWeight: '800', letterSpacing: -0.4 },
   section: { fontSize: 18, fontWeight: '800' },

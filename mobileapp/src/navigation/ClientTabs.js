@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { ScreenBoundary } from '../components/ScreenBoundary.js';
+import { ShoppingScreen } from '../screens/shopping/ShoppingScreen.js';
 import { TodayScreen } from '../screens/today/TodayScreen.js';
+import { WeightScreen } from '../screens/weight/WeightScreen.js';
 import { WorkoutScreen } from '../screens/workout/WorkoutScreen.js';
 import { TabBar } from './TabBar.js';
 
@@ -15,6 +17,8 @@ export function ClientTabs() {
     >
       <Tabs.Screen name="Today" getComponent={() => TodayScreen} />
       <Tabs.Screen name="Workout" getComponent={() => WorkoutScreen} />
+      <Tabs.Screen name="Shopping" getComponent={() => ShoppingScreen} />
+      <Tabs.Screen name="Weight" getComponent={() => WeightScreen} />
     </Tabs.Navigator>
   );
 }

@@ -13,6 +13,7 @@ import { ClientsScreen } from '../screens/clients/ClientsScreen.js';
 import { IntakeScreen } from '../screens/intake/IntakeScreen.js';
 import { LinkCodeScreen } from '../screens/link/LinkCodeScreen.js';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
+import { WeightScreen } from '../screens/weight/WeightScreen.js';
 import { ClientTabs } from './ClientTabs.js';
 import { linkingFor } from './linking.js';
 
@@ -33,6 +34,7 @@ const SCREENS = {
   },
   unlinked: {
     LinkCode: () => LinkCodeScreen,
+    UnlinkedWeight: () => WeightScreen,
     Settings: () => SettingsScreen,
   },
   intakeDue: {

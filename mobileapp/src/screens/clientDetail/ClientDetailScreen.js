@@ -4,6 +4,7 @@ import { Button } from '../../components/Button.js';
 import { EmptyState, QueryFallback } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
 import { StaleNotice } from '../../components/StaleNotice.js';
+import { TabStrip } from '../../components/TabStrip.js';
 import { TopBar } from '../../components/TopBar.js';
 import { isOutOfTouch, notSyncedText, timeAgo } from '../../constants/activityWording.js';
 import { useClientDetail } from '../../hooks/useClientPage.js';
@@ -11,7 +12,6 @@ import { useNow } from '../../hooks/useNow.js';
 import { IntakeTab } from './IntakeTab.js';
 import { LogsTab } from './LogsTab.js';
 import { PlanTab } from './PlanTab.js';
-import { TabStrip } from './TabStrip.js';
 
 // A tab with `ownList` scrolls by itself, and has no room for the plan's button.
 const TABS = {
@@ -41,6 +41,7 @@ function ClientPage({ query }) {
     <>
       <ClientBar client={client} />
       <TabStrip
+        label="About this client"
         names={Object.keys(TABS)}
         active={tab}
         unread={{ Messages: client.unread }}

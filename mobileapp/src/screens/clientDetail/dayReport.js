@@ -1,6 +1,6 @@
 import { dayView, liveRecords } from '@coachplan/domain';
 import { notSyncedText } from '../../constants/activityWording.js';
-import { amountText, measurementsText } from '../../constants/bodyWording.js';
+import { figuresText } from '../../constants/bodyWording.js';
 import { RECORD_ICONS, recordText } from '../../constants/recordWording.js';
 
 const line = (tone, icon, text) => text && { tone, icon, text };
@@ -47,9 +47,8 @@ function planLines(day, client) {
 }
 
 function bodyLines({ payload: entry }) {
-  const figures = [`${amountText(entry.weightKg)} kg`, measurementsText(entry)].filter(Boolean);
   return [
-    line('change', 'scale-outline', figures.join(' · ')),
+    line('change', 'scale-outline', figuresText(entry)),
     line('plain', 'chatbox-outline', entry.note?.trim()),
   ];
 }

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { Badge } from 'react-native-paper';
-import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
-import { palette, radius, size } from '../../constants/theme.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+import { palette, radius, size } from '../constants/theme.js';
 
 /** `unread` maps a tab's name to its count. */
-export function TabStrip({ names, active, unread, onChange }) {
+export function TabStrip({ label, names, active, unread = {}, onChange }) {
   return (
-    <View role="tablist" style={styles.strip}>
+    <View role="tablist" aria-label={label} style={styles.strip}>
       {names.map((name) => (
         <Touchable
           key={name}
@@ -46,7 +46,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 4,
     minHeight: size.target,
-    paddingHorizontal: 8,
+    minWidth: size.target,
+    paddingHorizontal: 4,
     borderRadius: radius.input - 2,
   },
   active: { backgroundColor: palette.deep },

@@ -1,0 +1,116 @@
+import { MEASUREMENTS } from '@coachplan/domain';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { ConfirmDialog } from '../../components/ConfirmDialog.js';
+import { LabelledInput } from '../../components/LabelledInput.js';
+import { LeaveGuard } from '../../components/LeaveGuard.js';
+import { Notice } from '../../components/Notice.js';
+import { Sheet } from '../../components/Sheet.js';
+import { Text } from '../../components/Text.js';
+import { BODY_FIELDS, figuresText } from '../../constants/bodyWording.js';
+import { longDate } from '../../constants/dateWording.js';
+import { size } from '../../constants/theme.js';
+import { useBodyEntries } from '../../hooks/useBodyEntries.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useCalendarStore } from '../../stores/calendar.js';
+import { DateField } from './DateField';
+import { entryForm } from './entryForm.js';
+
+function AmountInput({ form, field, ...props }) {
+  const { label, unit } = BODY_FIELDS[field];
+  return (
+    <LabelledInput
+      label={`${label} (${unit})`}
+      inputMode="decimal"
+      onSubmitEditing={form.submit}
+      {...form.field(field)}
+      {...props}
+    />
+  );
+}
+
+/** Asks `question`, and shows why its `action` failed if it does. */
+function Question({ action, ...question }) {
+  const { mutate, isPending, error } = useMutation({ mutationFn: action });
+  return (
+    <ConfirmDialog danger {...question} busy={isPending} error={error?.message} onConfirm={() => mutate()} />
+  );
+}
+
+/** Edits `entry`, or adds one when it is null. */
+export function EntrySheet({ entry, onClose }) {
+  const today = useCalendarStore((calendar) => calendar.today);
+  const { entries, save, remove } = useBodyEntries();
+  const [question, ask] = useState(null);
+
+  async function store(typed) {
+    await save(typed, entry?.date);
+    onClose();
+  }
+  async function storeOrAsk(typed) {
+    const held = typed.date !== entry?.date && entries?.find(({ date }) => date === typed.date);
+    if (!held) return store(typed);
+    return ask({
+      title: `Replace the entry for ${longDate(held.date, today)}?`,
+      text: `That date already has ${figuresText(held)}.`,
+      confirmLabel: 'Replace',
+      action: () => store(typed),
+    });
+  }
+  const form = useForm({ ...entryForm(entry, today), onSubmit: storeOrAsk });
+
+  const askToDelete = () =>
+    ask({
+      title: `Delete the entry for ${longDate(entry.date, today)}?`,
+      confirmLabel: 'Delete',
+      action: () => remove(entry.date).then(onClose),
+    });
+  const askToDiscard = () =>
+    ask({
+      title: 'Leave without saving?',
+      confirmLabel: 'Discard changes',
+      cancelLabel: 'Keep editing',
+      action: onClose,
+    });
+
+  const footer = (
+    <>
+      <Notice tone="error" text={form.failure} />
+      <View style={styles.actions}>
+        {entry ? <Button danger variant="outlined" label="Delete entry" onPress={askToDelete} /> : null}
+        <Button label="Save" busy={form.submitting} onPress={form.submit} style={styles.save} />
+      </View>
+    </>
+  );
+  return (
+    <Sheet
+      title={entry ? 'Edit entry' : 'Add entry'}
+      footer={footer}
+      onClose={form.dirty ? askToDiscard : onClose}
+    >
+      <DateField today={today} {...form.field('date')} />
+      <AmountInput form={form} field="weightKg" />
+      <Text variant="capitals" heading={2} style={styles.optional}>
+        Optional
+      </Text>
+      <View style={styles.grid}>
+        {MEASUREMENTS.map((field) => (
+          <AmountInput key={field} form={form} field={field} style={styles.cell} />
+        ))}
+      </View>
+      <LabelledInput label="Note" {...form.field('note')} onSubmitEditing={form.submit} />
+      {question ? <Question {...question} onCancel={() => ask(null)} /> : null}
+      <LeaveGuard unsaved={form.dirty} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  optional: { marginTop: 4 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  cell: { flexGrow: 1, flexBasis: 100 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: size.gap },
+  save: { flexGrow: 1 },
+});

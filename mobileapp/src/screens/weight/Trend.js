@@ -1,0 +1,86 @@
+import { lazy, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card.js';
+import { ScreenBoundary } from '../../components/ScreenBoundary.js';
+import { TabStrip } from '../../components/TabStrip.js';
+import { Text } from '../../components/Text.js';
+import { BODY_FIELDS, amountText, changeText } from '../../constants/bodyWording.js';
+import { longDate } from '../../constants/dateWording.js';
+import { palette } from '../../constants/theme.js';
+import { pointsOf } from './chartPoints.js';
+
+const TrendChart = lazy(() => import('./TrendChart.js').then((module) => ({ default: module.TrendChart })));
+
+export const FEWEST_POINTS = 2;
+const CHART_HEIGHT = 200;
+const LABELS = Object.values(BODY_FIELDS).map(({ label }) => label);
+
+function Tile({ name, value, unit }) {
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={`${name}: ${value ? `${value} ${unit}` : 'none'}`}
+      style={styles.tile}
+    >
+      <Text variant="section" color={palette.deep}>
+        {value || '–'}
+        {value ? <Text variant="caption">{`\u00a0${unit}`}</Text> : null}
+      </Text>
+      <Text variant="capitals">{name}</Text>
+    </Card>
+  );
+}
+
+/** The figures and the chart of one measure, with the choice of which. */
+export function Trend({ entries, today }) {
+  const [label, setLabel] = useState(BODY_FIELDS.weightKg.label);
+  const [width, setWidth] = useState(0);
+  const [field, { unit }] = Object.entries(BODY_FIELDS).find(([, wording]) => wording.label === label);
+  const points = pointsOf(entries, field);
+  const [first, last] = [points[0], points.at(-1)];
+  const hasChart = points.length >= FEWEST_POINTS;
+  const spoken = (point) => `${amountText(point.value)} ${unit} on ${longDate(point.date, today)}`;
+  return (
+    <>
+      <TabStrip label="What the chart shows" names={LABELS} active={label} onChange={setLabel} />
+      <View style={styles.tiles}>
+        <Tile name="First" unit={unit} value={first && amountText(first.value)} />
+        <Tile name="Latest" unit={unit} value={last && amountText(last.value)} />
+        <Tile name="Change" unit={unit} value={hasChart && changeText(last.value - first.value)} />
+      </View>
+      <Card style={styles.chart}>
+        <View
+          testID="chart-frame"
+          style={styles.frame}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
+          {hasChart && width > 0 ? (
+            <ScreenBoundary>
+              <TrendChart
+                points={points}
+                today={today}
+                label={`${label} chart of ${points.length} points, from ${spoken(first)} to ${spoken(last)}`}
+                width={width}
+                height={CHART_HEIGHT}
+              />
+            </ScreenBoundary>
+          ) : null}
+          {hasChart ? null : (
+            <Text color={palette.secondary} style={styles.hint}>
+              Add your {label.toLowerCase()} to two entries to see its chart.
+            </Text>
+          )}
+        </View>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  tile: { flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: 6 },
+  chart: { padding: 6 },
+  frame: { minHeight: CHART_HEIGHT, justifyContent: 'center', overflow: 'hidden' },
+  hint: { textAlign: 'center', padding: 20 },
+});

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { EmptyState, Loading } from '../../components/EmptyState.js';
+import { Screen, listContent } from '../../components/Screen.js';
+import { SettingsButton } from '../../components/SettingsButton.js';
+import { TopBar } from '../../components/TopBar.js';
+import { size } from '../../constants/theme.js';
+import { counted } from '../../constants/wording.js';
+import { useBodyEntries } from '../../hooks/useBodyEntries.js';
+import { useAccount } from '../../hooks/useSession.js';
+import { useCalendarStore } from '../../stores/calendar.js';
+import { EntryRow } from './EntryRow.js';
+import { EntrySheet } from './EntrySheet.js';
+import { FEWEST_POINTS, Trend } from './Trend.js';
+
+/** A tab while the client is linked, and a page over Link code while they aren't. */
+export function WeightScreen() {
+  const { link } = useAccount();
+  const { entries } = useBodyEntries();
+  const today = useCalendarStore((calendar) => calendar.today);
+  const [editing, setEditing] = useState(null);
+  const edit = (entry) => setEditing({ entry });
+  const count = entries?.length ?? 0;
+
+  const header = (
+    <TopBar back={!link} title="Weight" subtitle={count > 0 && counted(count, 'entry', 'entries')}>
+      <SettingsButton />
+    </TopBar>
+  );
+  return (
+    <Screen
+      scroll={false}
+      header={header}
+      footer={<Button icon="add" label="Add" onPress={() => edit(null)} />}
+    >
+      <FlatList
+        data={entries}
+        keyExtractor={({ date }) => date}
+        renderItem={({ item }) => <EntryRow entry={item} today={today} onEdit={edit} />}
+        windowSize={7}
+        ListHeaderComponent={count >= FEWEST_POINTS ? <Trend entries={entries} today={today} /> : null}
+        ListHeaderComponentStyle={styles.trend}
+        ListEmptyComponent={
+          entries ? (
+            <EmptyState icon="scale-outline" title="No entries, add your first weight" />
+          ) : (
+            <Loading />
+          )
+        }
+        contentContainerStyle={styles.list}
+      />
+      {editing ? <EntrySheet entry={editing.entry} onClose={() => setEditing(null)} /> : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { ...listContent, gap: 8 },
+  trend: { gap: size.gap, marginBottom: 4 },
+});

@@ -1,0 +1,34 @@
+import { MEASUREMENTS, RANGES, isDateAllowed, parseAmount } from '@coachplan/domain';
+import { bodyEntrySchema, dateSchema } from '@coachplan/domain/schemas';
+
+const forEachMeasurement = (valueOf) =>
+  Object.fromEntries(MEASUREMENTS.map((field) => [field, valueOf(field)]));
+
+function parseDate(date, today) {
+  if (date === '') return { error: 'Choose a date' };
+  return isDateAllowed('bodyEntry', date, today)
+    ? { value: date }
+    : { error: 'The date can’t be in the future' };
+}
+
+const withoutBlanks = (entry) =>
+  Object.fromEntries(Object.entries(entry).filter(([, value]) => value !== null));
+
+const schema = bodyEntrySchema.extend({ date: dateSchema }).transform(withoutBlanks);
+
+/** The options of `useForm` for editing `entry`, or for a new one when it is null. */
+export const entryForm = (entry, today) => ({
+  initialValues: {
+    date: entry?.date ?? today,
+    weightKg: String(entry?.weightKg ?? ''),
+    ...forEachMeasurement((field) => String(entry?.[field] ?? '')),
+    note: entry?.note ?? '',
+  },
+  parsers: {
+    date: (date) => parseDate(date, today),
+    weightKg: (text) => parseAmount(text, RANGES.weightKg),
+    ...forEachMeasurement(() => (text) => parseAmount(text, RANGES.measurementCm)),
+    note: (text) => ({ value: text.trim() || null }),
+  },
+  schema,
+});
