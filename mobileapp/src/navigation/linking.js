@@ -1,3 +1,4 @@
+import { getPathFromState } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
@@ -23,6 +24,8 @@ export function linkingFor(home) {
   const { Tabs, ...others } = PATHS;
   return {
     prefixes: [Linking.createURL('/')],
+    // Without its slash, home would lie outside the service worker's scope and not open offline.
+    getPathFromState: (state, config) => getPathFromState(state, config).replace(/^\/app(?=$|\?)/, '/app/'),
     config: {
       path: Platform.OS === 'web' && !__DEV__ ? 'app' : undefined,
       initialRouteName: home,
