@@ -1,0 +1,166 @@
+import { coachedClient, expect, signUpClient, test } from './support/index.js';
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const field = (scope, name) => scope.getByLabel(name, { exact: true });
+const SETTINGS = { path: '/app/settings' };
+
+async function signIn(page, { email, password }) {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+}
+
+async function deleteAccount(page) {
+  await button(page, 'Delete account').click();
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await button(page.getByRole('dialog'), 'Delete account').click();
+}
+
+/** Whatever the browser keeps that names the person or holds their token. */
+const keptOf = (page, { id, token }) =>
+  page.evaluate(
+    (marks) =>
+      Object.entries(localStorage).filter((entry) => marks.some((mark) => `${entry}`.includes(mark))),
+    [id, token],
+  );
+
+test('check 11: typing DELETE erases the account, shows Welcome, and signing in fails', async ({
+  server,
+  openApp,
+}) => {
+  const { client, pro } = await coachedClient(server);
+  const [page, otherPhone, proPage] = [await openApp(client), await openApp(client), await openApp(pro)];
+  for (const phone of [page, otherPhone]) await expect(phone.getByRole('checkbox').first()).toBeVisible();
+  await expect(proPage.getByText(client.displayName).first()).toBeVisible();
+
+  await button(page, 'Settings').click();
+  await button(page, 'Delete account').click();
+  await page.getByLabel('Type DELETE to confirm').fill('DELET');
+  await expect(button(page.getByRole('dialog'), 'Delete account')).toBeDisabled();
+  await button(page, 'Cancel').click();
+  await deleteAccount(page);
+
+  for (const phone of [page, otherPhone]) {
+    await expect(button(phone, 'Continue with Google')).toBeVisible();
+    await expect(phone.getByText('Your account was deleted.')).toBeVisible();
+    await expect.poll(() => keptOf(phone, client)).toEqual([]);
+  }
+  await expect(proPage.getByText(client.displayName)).toHaveCount(0);
+  await button(page, 'Email').click();
+  await signIn(page, client);
+  await expect(page.getByText('Wrong email or password')).toBeVisible();
+});
+
+test('when a professional deletes their account, the client is asked for a code', async ({
+  server,
+  openApp,
+}) => {
+  const { client, pro } = await coachedClient(server);
+  const clientPage = await openApp(client);
+  await expect(clientPage.getByRole('checkbox').first()).toBeVisible();
+  const page = await openApp(pro, SETTINGS);
+  await deleteAccount(page);
+  await expect(page.getByText('Your account was deleted.')).toBeVisible();
+  await expect(clientPage.getByText('No plan yet, enter your code')).toBeVisible();
+});
+
+test('unlinking needs a connection, and the professional’s open app follows', async ({ server, openApp }) => {
+  const { client, pro } = await coachedClient(server);
+  const proPage = await openApp(pro);
+  await expect(proPage.getByText(client.displayName).first()).toBeVisible();
+  const page = await openApp(client, SETTINGS);
+  await button(page, 'Unlink').click();
+  const dialog = page.getByRole('dialog');
+  await expect(dialog).toContainText(`${pro.displayName} will no longer see anything of yours`);
+
+  await page.context().setOffline(true);
+  await button(dialog, 'Unlink').click();
+  await expect(dialog.getByText('Needs connection')).toBeVisible();
+  await page.context().setOffline(false);
+  await button(dialog, 'Unlink').click();
+  await expect(page.getByText('No plan yet, enter your code')).toBeVisible();
+  await expect(proPage.getByText(client.displayName)).toHaveCount(0);
+});
+
+test('a professional’s new name reaches the client’s open Settings', async ({ server, openApp }) => {
+  const { client, pro } = await coachedClient(server);
+  const clientPage = await openApp(client, SETTINGS);
+  await expect(clientPage.getByText(client.email)).toBeVisible();
+  const page = await openApp(pro, SETTINGS);
+  await button(page, 'Edit name').click();
+  await field(page, 'Name').fill('  ');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Enter your name')).toBeVisible();
+  await field(page, 'Name').fill(' Sample <b>Coach</b> ');
+  await field(page, 'Name').press('Enter');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  for (const side of [page, clientPage]) await expect(side.getByText('Sample <b>Coach</b>')).toBeVisible();
+});
+
+test('signing out offline warns of unsent ticks, and the next sign-in sends them', async ({
+  server,
+  openApp,
+}) => {
+  const { client } = await coachedClient(server);
+  const page = await openApp(client);
+  const meal = page.getByRole('checkbox').first();
+  await expect(meal).toBeVisible();
+  await page.context().setOffline(true);
+  await meal.click();
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('1 change has not been sent');
+  await button(page, 'Sign out anyway').click();
+
+  await button(page, 'Email').click();
+  await signIn(page, client);
+  await expect(page.getByText('Needs connection')).toBeVisible();
+  await page.context().setOffline(false);
+  await button(page, 'Sign in').click();
+  await expect(meal).toBeChecked();
+  await expect.poll(async () => (await client.get('/logs/changes')).body.records.length).toBe(1);
+});
+
+test('sign-in and sign-up errors show inline, and keep what was typed', async ({ server, openApp }) => {
+  const client = await signUpClient(server);
+  const page = await openApp(null, { path: '/app/sign-up' });
+  await field(page, 'Name').fill('Sample Person');
+  await page.getByRole('textbox', { name: 'Email' }).fill('no address');
+  await field(page, 'Password').fill('short');
+  await button(page, 'Create account').click();
+  await expect(page.getByText('Enter an email address')).toBeVisible();
+  await expect(page.getByText('Use at least 8 characters')).toBeVisible();
+
+  await page.getByRole('textbox', { name: 'Email' }).fill(client.email);
+  await field(page, 'Password').fill('long enough now');
+  await button(page, 'Create account').click();
+  await expect(page.getByText('There is already an account with this email')).toBeVisible();
+
+  await button(page, 'Have an account? Sign in').click();
+  await signIn(page, { ...client, password: 'a wrong password' });
+  await expect(page.getByText('Wrong email or password')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue(client.email);
+  await signIn(page, { ...client, email: `${client.email.toUpperCase()} ` });
+  await expect(page.getByText('No plan yet, enter your code')).toBeVisible();
+});
+
+test('the Google button explains a server that does not offer it, and no connection', async ({ openApp }) => {
+  const page = await openApp(null);
+  await button(page, 'Continue with Google').click();
+  await expect(page.getByText('This server doesn’t offer Google sign-in')).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Continue with Google').click();
+  await expect(page.getByText('Needs connection')).toBeVisible();
+});
+
+test('with no service worker, Welcome and Settings say that offline use needs HTTPS', async ({
+  server,
+  openApp,
+}) => {
+  const prepare = (page) => page.addInitScript(() => delete Navigator.prototype.serviceWorker);
+  const page = await openApp(await signUpClient(server), { ...SETTINGS, prepare });
+  await expect(page.getByText('Offline use needs HTTPS')).toBeVisible();
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Continue with Google')).toBeVisible();
+  await expect(page.getByText('Offline use needs HTTPS')).toBeVisible();
+});
