@@ -1,0 +1,174 @@
+import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { test } from 'node:test';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { addDays } from '@coachplan/domain';
+import mongoose from 'mongoose';
+import { readBackupFile, writeBackupFile } from '../../cli/backupFile.js';
+import { startLocalMongod } from '../../src/config/localMongod.js';
+import { eventually, listenAs, ok, outcome, sendOps, signUpClient, tickOp } from '../support/index.js';
+import { installation, untilGone, via } from '../support/processes.js';
+
+const { BSON, GridFSBucket, MongoClient } = mongoose.mongo;
+
+async function withDb({ dataDir }, work) {
+  const mongod = await startLocalMongod({ dataDir, mongodBin: process.env.MONGOD_BIN });
+  const client = new MongoClient(mongod.uri);
+  try {
+    return await work(client.db());
+  } finally {
+    await client.close();
+    await mongod.stop();
+  }
+}
+
+async function succeeds(command) {
+  const { code, stdout, stderr } = await command;
+  assert.equal(code, 0, stderr);
+  return stdout;
+}
+
+async function documentsIn(file) {
+  const collections = {};
+  let current;
+  for await (const { collection, document } of readBackupFile(file)) {
+    if (collection) current = collections[collection.name] = [];
+    if (document) current.push(document);
+  }
+  return collections;
+}
+
+const ticksOf = async (client) => (await ok(client.get('/logs/changes'))).records.map(({ opId }) => opId);
+
+test('the operator’s commands work with no server running, and explain a mistake', async (t) => {
+  const site = installation(t);
+  assert.match((await site.operator('backup')).stderr, /^There is nothing to back up/);
+  const server = await site.start();
+  const { email } = await signUpClient(server);
+  await server.signalAlone('SIGTERM');
+
+  assert.match(
+    await succeeds(site.operator('grant-pro', ` ${email.toUpperCase()} `)),
+    /is now a professional/,
+  );
+  assert.match(await succeeds(site.operator('grant-pro', email)), /is already a professional/);
+  const [, file] = /to (.+)\n/.exec(await succeeds(site.operator('backup')));
+  assert.equal(fs.statSync(file).mode & 0o777, 0o600);
+  assert.equal(site.mongodPid(), 0, 'mongod was stopped again');
+
+  for (const [args, reason] of [
+    [['grant-pro', 'nobody@example.com'], /^No account has the email/],
+    [['backup', file], /is already there/],
+    [['restore'], /^Usage/],
+    [['promote', email], /^Usage/],
+  ]) {
+    const { code, stderr } = await site.operator(...args);
+    assert.equal(code, 1);
+    assert.match(stderr, reason);
+  }
+});
+
+test('a backup taken under write load is of one instant', async (t) => {
+  const site = installation(t);
+  const { client, plan } = await site.coachedClient(await site.start());
+  const file = path.join(site.dataDir, 'busy.backup');
+  let [days, busy] = [0, true];
+  async function keepWriting() {
+    while (busy)
+      await sendOps(client, [tickOp(plan, plan.dayTypes[0].meals[0], addDays('2025-01-01', -days++))]);
+  }
+  await Promise.all([
+    keepWriting(),
+    keepWriting(),
+    succeeds(site.operator('backup', file)).finally(() => (busy = false)),
+  ]);
+
+  // The counter and the records are in different collections, and one transaction writes both.
+  const { users, records } = await documentsIn(file);
+  assert.ok(records.length > 0);
+  assert.equal(Number(users.find(({ _id }) => _id === client.id).changeCount), records.length);
+});
+
+test('a backup moves everything to a running server on another machine: data, files, indexes, sign-ins', async (t) => {
+  const [old, fresh] = [installation(t), installation(t)];
+  const { client, plan } = await old.coachedClient(await old.start());
+  const tick = tickOp(plan, plan.dayTypes[0].meals[0], '2025-01-06');
+  await sendOps(client, [tick]);
+  const bytes = randomBytes(3_000_000);
+  const bucket = (db) => new GridFSBucket(db, { bucketName: 'sample' });
+  await withDb(old, (db) => pipeline(Readable.from([bytes]), bucket(db).openUploadStream('file')));
+  const file = path.join(old.dataDir, 'move.backup');
+  await succeeds(old.operator('backup', file));
+
+  const server = await fresh.start();
+  const local = await signUpClient(server);
+  const { socket } = await listenAs(t, local);
+  const [, copy] = /before is in (.+)\n/.exec(await succeeds(fresh.operator('restore', file)));
+
+  const moved = via(server, client);
+  assert.deepEqual((await ok(moved.get('/plan'))).plan, plan);
+  assert.deepEqual(await ticksOf(moved), [tick.id]);
+  const again = { email: client.email, password: client.password };
+  assert.equal(await outcome(server.api.post('/auth/signup', again)), '409 email_taken');
+  const stored = await withDb(fresh, (db) => bucket(db).openDownloadStreamByName('file').toArray());
+  assert.ok(Buffer.concat(stored).equals(bytes));
+
+  assert.equal(await outcome(local.get('/account')), '401 unauthorized');
+  await eventually(() => socket.disconnected);
+  assert.deepEqual(
+    (await documentsIn(copy)).users.map(({ email }) => email),
+    [local.email],
+  );
+});
+
+test('a restore from a wrong, cut, damaged or newer file changes nothing', async (t) => {
+  const site = installation(t);
+  const { client, plan } = await site.coachedClient(await site.start());
+  const file = path.join(site.dataDir, 'good.backup');
+  await succeeds(site.operator('backup', file));
+  const tick = tickOp(plan, plan.dayTypes[0].meals[0], '2025-01-06');
+  await sendOps(client, [tick]);
+
+  const good = fs.readFileSync(file);
+  const flipped = Buffer.from(good);
+  flipped[good.length - 6] ^= 1;
+  const endBytes = 1 + BSON.serialize({ documents: 1 }).length;
+  const bad = {
+    empty: '',
+    text: 'not a backup',
+    'another archive': gzipSync('something else, long enough to have a signature'),
+    'cut in half': good.subarray(0, good.length >> 1),
+    'without its end': gzipSync(gunzipSync(good).subarray(0, -endBytes)),
+    'one bit wrong': flipped,
+  };
+  for (const [name, content] of Object.entries(bad)) fs.writeFileSync(path.join(site.dataDir, name), content);
+  await writeBackupFile(path.join(site.dataDir, 'newer'), { format: 999, takenAt: new Date() }, []);
+
+  for (const name of [...Object.keys(bad), 'newer', 'missing']) {
+    const { code, stderr } = await site.operator('restore', path.join(site.dataDir, name));
+    assert.equal(code, 1, name);
+    assert.match(stderr, /^[^\n]+ Nothing was changed\.\n$/, name);
+  }
+  assert.deepEqual(await ticksOf(client), [tick.id]);
+});
+
+test('a restore that is killed leaves the server refusing requests, and can be run again', async (t) => {
+  const site = installation(t);
+  const server = await site.start();
+  const { client, plan } = await site.coachedClient(server);
+  const file = path.join(site.dataDir, 'good.backup');
+  await succeeds(site.operator('backup', file));
+
+  const { child } = site.run('scripts/operator.js', ['restore', file]);
+  await eventually(async () => (await server.api.get('/health')).status === 503);
+  child.kill('SIGKILL');
+  await untilGone(child.pid);
+  assert.match((await client.get('/plan')).body.error.message, /being restored/);
+
+  await succeeds(site.operator('restore', file));
+  assert.deepEqual((await ok(client.get('/plan'))).plan, plan);
+});
