@@ -2,7 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { canOpenOffline, installOfflineShell } from '../services/offlineShell';
-import { restoreSession } from '../services/session.js';
+import { followOtherTabs, restoreSession } from '../services/session.js';
 import { useCalendarStore } from '../stores/calendar.js';
 import { useSessionStore } from '../stores/session.js';
 
@@ -27,6 +27,7 @@ export function useLaunch() {
   const launched = session.status !== 'loading';
 
   useEffect(() => followClock(), []);
+  useEffect(() => followOtherTabs(), []);
   useEffect(() => {
     if (!launched) return;
     SplashScreen.hide();

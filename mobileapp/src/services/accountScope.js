@@ -4,6 +4,7 @@ import { createCaller, createTransport } from './api.js';
 import { createEvents } from './events.js';
 import { newId } from './ids';
 import { startLiveSignals } from './liveSignals.js';
+import { lockAcrossTabs, onOtherTabWrite } from './otherTabs';
 import { createSync } from './sync/index.js';
 
 const clock = {
@@ -27,12 +28,14 @@ export async function openAccountScope({ token, user, storage, onSignedOut }) {
   const transport = createTransport(token);
   const events = createEvents();
   const queryClient = new QueryClient({ defaultOptions: QUERY_DEFAULTS });
-  const sync = createSync({ storage, transport, clock, newId, onSignedOut });
+  const lock = lockAcrossTabs(`cp/${user.id}`);
+  const sync = createSync({ storage, transport, clock, newId, onSignedOut, lock });
   const stops = [];
 
   events.on('wake', () => queryClient.invalidateQueries());
   events.on('account:changed', () => queryClient.invalidateQueries());
   if (user.role === 'client') {
+    stops.push(onOtherTabWrite(sync.storageChanged));
     await sync.open();
     events.on('wake', () => sync.wake());
     events.on('logs:changed', () => sync.pull());

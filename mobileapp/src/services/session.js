@@ -4,6 +4,7 @@ import { SIGNED_OUT, useSessionStore } from '../stores/session.js';
 import { openAccountScope } from './accountScope.js';
 import { createCaller, createTransport } from './api.js';
 import { openStore } from './storage/accountStorage.js';
+import { coalesced } from './tasks.js';
 import { tokenVault } from './tokenVault';
 
 const ACCOUNT_KEY = 'cp/account';
@@ -58,6 +59,16 @@ export async function restoreSession() {
     useSessionStore.setState({ status: 'unusable', notice });
   }
 }
+
+const matchDevice = coalesced(async () => {
+  const { status, scope } = session();
+  if (status === 'loading' || (await holdsDevice(scope?.token ?? null))) return;
+  await scope?.close();
+  await restoreSession();
+});
+
+/** Follows a sign-in or sign-out in another browser tab. Gives back the function that stops it. */
+export const followOtherTabs = () => tokenVault.onChange(matchDevice);
 
 /** Takes the token of a sign-up or sign-in. */
 export async function beginSession(token) {

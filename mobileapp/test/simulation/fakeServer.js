@@ -7,9 +7,19 @@ import { settled } from '../fakes/fakeClock.js';
  */
 export function fakeServer({ now, newId, pageSize = 5 } = {}) {
   const api = createFakeApi({ now, newId, pageSize });
+  const pro = api.addPro().user;
+  const codes = ['K7M4QX', 'B3N8RT', 'H2W9ZD'];
   return {
     idle: settled,
-    addClient: async (content) => api.addLinkedClient(content).user.id,
+    async addClient(content) {
+      const { id } = api.addUser().user;
+      if (content) {
+        api.link(id, pro.id);
+        api.publish(id, content);
+      }
+      return id;
+    },
+    issueCode: async () => api.issueCode(pro.id, codes.shift()),
     signIn: async (clientId) => api.signIn(clientId),
     transport: api.directTransport,
     publish: async (clientId, content) => api.publish(clientId, content),

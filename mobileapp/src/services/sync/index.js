@@ -125,7 +125,7 @@ export function createSync({ storage, transport, clock, newId, onSignedOut, lock
   }
 
   const keyFields = (table, key) => Object.fromEntries(TABLES[table].key.map((field) => [field, key[field]]));
-  const entriesWith = (opId) => [outbox.find(opId) ?? []].flat();
+  const entriesWith = (opIds) => [opIds].flat().flatMap((opId) => outbox.find(opId) ?? []);
 
   return {
     /** Reads storage and makes no request. */
@@ -155,8 +155,9 @@ export function createSync({ storage, transport, clock, newId, onSignedOut, lock
     pull: onceOpen(scheduler.pull),
     refreshPlan: onceOpen(scheduler.refreshPlan),
 
-    async retry(opId) {
-      await outbox.update(entriesWith(opId), () => ({ state: 'waiting', attempts: 0, message: undefined }));
+    /** Takes one op id, or a list. */
+    async retry(opIds) {
+      await outbox.update(entriesWith(opIds), () => ({ state: 'waiting', attempts: 0, message: undefined }));
       return scheduler.flush();
     },
     discard: (opId) => outbox.remove(entriesWith(opId)),
