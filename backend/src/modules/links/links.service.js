@@ -89,4 +89,7 @@ export async function endLinksOf(userId) {
   if (ended.length > 0) announceLinks(userId, { ended });
 }
 
+/** Ended ones too. */
+export const linkIdsOf = (userId) => Link.distinct('_id', involving(userId));
+
 export const eraseLinksOf = (userId) => Link.deleteMany(involving(userId));
