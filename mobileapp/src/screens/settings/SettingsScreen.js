@@ -8,6 +8,7 @@ import { useAccount } from '../../hooks/useSession.js';
 import { DeleteDialog } from './DeleteDialog.js';
 import { IdentityCard } from './IdentityCard.js';
 import { NameDialog } from './NameDialog.js';
+import { NoticesSection } from './NoticesSection.js';
 import { ProfessionalSection } from './ProfessionalSection.js';
 import { ActionRow, Section } from './rows.js';
 import { SignOutRow } from './SignOutRow.js';
@@ -22,6 +23,7 @@ export function SettingsScreen() {
       <IdentityCard user={user} onEditName={() => setDialog('name')} />
       {canOpenOffline ? null : <Notice tone="warning" text={OFFLINE_NEEDS_HTTPS} />}
       {user.role === 'client' ? <ProfessionalSection /> : null}
+      <NoticesSection role={user.role} />
       <Section title="Account">
         <SignOutRow />
         <ActionRow danger icon="trash-outline" label="Delete account" onPress={() => setDialog('delete')} />

@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { samplePlan } from '@coachplan/domain/samples';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakeApi } from '../fakes/fakeApi.js';
+import { device } from '../support/device.js';
+import { answerWith, killApp, launchApp, letTimePass, setOnline } from '../support/launchApp.js';
+
+/** A dialog's button comes after the row of the same name. */
+async function press(name) {
+  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  await letTimePass();
+}
+
+const keysOf = async ({ user }) => (await AsyncStorage.getAllKeys()).filter((key) => key.includes(user.id));
+const welcome = () => screen.findByRole('button', { name: 'Continue with Google' });
+
+let api, client;
+beforeEach(() => {
+  api = createFakeApi({ now: () => Date.now() });
+  client = api.addLinkedClient(samplePlan(randomUUID));
+});
+
+test('a client sees their email, professional and the disclaimer, and can change their name', async () => {
+  await launchApp(api, client);
+  await press('Settings');
+  for (const text of [client.user.email, client.pro.displayName, /not a medical service/]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  await press('Edit name');
+  fireEvent.changeText(screen.getByLabelText('Name'), ' Sample Renamed ');
+  await letTimePass();
+  await press('Save');
+  expect(await screen.findByText('Sample Renamed')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Name')).toBeNull();
+});
+
+test('a professional has no link to end, and only the message toggle', async () => {
+  answerWith(api, '/pro/clients', { clients: [] });
+  answerWith(api, '/pro/codes', { codes: [] });
+  await launchApp(api, api.addPro());
+  await press('Settings');
+  expect(screen.getByRole('button', { name: 'Delete account' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Unlink' })).toBeNull();
+  expect(screen.getAllByRole('switch')).toEqual([screen.getByRole('switch', { name: 'New messages' })]);
+});
+
+test('each notification toggle is kept on the phone', async () => {
+  await launchApp(api, client);
+  await press('Settings');
+  fireEvent.press(screen.getByRole('switch', { name: 'Plan updates' }));
+  await letTimePass();
+  await killApp();
+  await launchApp(api);
+  await press('Settings');
+  expect(screen.getByRole('switch', { name: 'Plan updates' })).not.toBeChecked();
+  expect(screen.getByRole('switch', { name: 'New messages' })).toBeChecked();
+});
+
+test('unlinking asks first, and needs a connection', async () => {
+  await launchApp(api, client);
+  await press('Settings');
+  await press('Unlink');
+  expect(screen.getByText(/will no longer see anything of yours/)).toBeOnTheScreen();
+  await setOnline(false);
+  await press('Unlink');
+  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+  await setOnline(true);
+  await press('Unlink');
+  expect(await screen.findByText('No plan yet, enter your code')).toBeOnTheScreen();
+});
+
+test('signing out with a tick waiting warns first, and keeps only the tick', async () => {
+  await launchApp(api, client);
+  const lunch = await screen.findByRole('checkbox', { name: /Lunch/ });
+  await setOnline(false);
+  fireEvent.press(lunch);
+  await press('Settings');
+  await press('Sign out');
+  expect(screen.getByText('1 change has not been sent')).toBeOnTheScreen();
+  await press('Stay signed in');
+  expect(device.keychain.size).toBe(1);
+
+  await press('Sign out');
+  await press('Sign out anyway');
+  expect(await welcome()).toBeOnTheScreen();
+  expect(device.keychain.size).toBe(0);
+  expect(await keysOf(client)).toEqual([expect.stringContaining('/unsent/')]);
+});
+
+test('check 11: deletion takes the word DELETE and a connection, and wipes the phone', async () => {
+  await launchApp(api, client);
+  const lunch = await screen.findByRole('checkbox', { name: /Lunch/ });
+  await setOnline(false);
+  fireEvent.press(lunch);
+  await press('Settings');
+  await press('Delete account');
+  expect(screen.getAllByRole('button', { name: 'Delete account' }).at(-1)).toBeDisabled();
+  fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'DELETE ');
+  await press('Delete account');
+  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+  expect(await keysOf(client)).not.toEqual([]);
+
+  api.heal();
+  await press('Delete account');
+  expect(await welcome()).toBeOnTheScreen();
+  expect(await keysOf(client)).toEqual([]);
+  expect(device.keychain.size).toBe(0);
+});
