@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { stored, useTestServer } from './support/index.js';
-import { ROUTES, requestOf } from './support/routeTable.js';
+import { ROUTES, ROUTE_SETTINGS, requestOf } from './support/routeTable.js';
 import { PRIVATE, buildScene } from './support/scene.js';
 
 const OUTSIDERS = ['stranger', 'otherClient', 'otherPro', 'formerPro'];
 // The web app's own routes, which hold nobody's data.
 const PAGES = ['GET /', 'GET /{*screen}'];
 
-const server = useTestServer();
+const server = useTestServer(ROUTE_SETTINGS);
 
 const routesIn = (router) =>
   router.stack.flatMap(({ route, handle }) => {
@@ -21,14 +21,18 @@ test('the table has every route that the app serves', () => {
   assert.deepEqual(ROUTES.map(({ route }) => route).sort(), served.sort());
 });
 
-/** Every stored document about the scene's current link or its two people, apart from the former link's. */
+/** The documents about the scene's client, professional and link, but for the former professional's part. */
 async function storedAbout({ client, pro, linkId, formerPro }) {
   const documents = [];
   for (const { name } of await server.db.listCollections({ name: { $ne: 'socketevents' } }).toArray()) {
-    documents.push(...(await stored(server, name)).map((document) => JSON.stringify(document)));
+    documents.push(...(await stored(server, name)));
   }
-  const isAbout = (text) => [client.id, pro.id, linkId].some((id) => text.includes(id));
-  return documents.filter((text) => isAbout(text) && !text.includes(formerPro.id)).sort();
+  return documents
+    .flatMap((document) => document.versions ?? document)
+    .map((document) => JSON.stringify(document))
+    .filter((text) => [client.id, pro.id, linkId].some((id) => text.includes(id)))
+    .filter((text) => !text.includes(formerPro.id))
+    .sort();
 }
 
 let scene;

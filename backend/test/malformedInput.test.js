@@ -3,13 +3,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { outcome, useTestServer } from './support/index.js';
-import { ROUTES, requestOf } from './support/routeTable.js';
+import { ROUTES, ROUTE_SETTINGS, requestOf } from './support/routeTable.js';
 import { buildScene } from './support/scene.js';
 
 const RUNS = { seed: 20270106, numRuns: 40, endOnFailure: true };
 const DEEP = `${'['.repeat(50_000)}${']'.repeat(50_000)}`;
 
-const server = useTestServer({ RATE_LIMIT_SCALE: '1000' });
+const server = useTestServer(ROUTE_SETTINGS);
 
 const ODD_TEXTS = [
   '',
@@ -81,13 +81,26 @@ function damagedPaths(path, pattern) {
   return fc.oneof(...inParameters, ...inQuery);
 }
 
+function damagedForms(form) {
+  const oddFile = fc.uint8Array({ maxLength: 40 }).map((bytes) => new Blob([bytes]));
+  const cutFile = fc.nat(60).map((length) => form.get('file').slice(0, length));
+  const name = fc.constantFrom(...form.keys(), 'linkId[$ne]', '__proto__');
+  const value = fc.oneof(fc.constantFrom(...ODD_TEXTS), oddFile, cutFile);
+  return fc.tuple(name, value, fc.constantFrom('set', 'append')).map(([field, odd, change]) => {
+    const damaged = new FormData();
+    form.forEach((kept, key) => damaged.set(key, kept));
+    damaged[change](field, odd);
+    return damaged;
+  });
+}
+
 function damagedRequests({ path, body }, pattern) {
   const damagedAddress = damagedPaths(path, pattern).map((odd) => ({ path: odd, body }));
   if (!body) return damagedAddress;
-  const json = body instanceof FormData ? Object.fromEntries(body) : body;
+  if (body instanceof FormData) return damagedForms(body).map((form) => ({ path, body: form }));
   const damagedField = fc
-    .tuple(fc.constantFrom(...pathsIn(json)), oddValue)
-    .map(([at, odd]) => ({ path, body: JSON.stringify(replaceAt(json, at, odd)) }));
+    .tuple(fc.constantFrom(...pathsIn(body)), oddValue)
+    .map(([at, odd]) => ({ path, body: JSON.stringify(replaceAt(body, at, odd)) }));
   return fc.oneof({ arbitrary: damagedField, weight: 4 }, { arbitrary: damagedAddress, weight: 1 });
 }
 

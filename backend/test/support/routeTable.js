@@ -2,6 +2,7 @@
 // malformed-input test both run from this, and the access test fails if the app has a route that isn't here.
 import { randomUUID } from 'node:crypto';
 import { planContent } from '@coachplan/domain';
+import { mediaForm, samplePng } from './chat.js';
 import { SAMPLE_INTAKE, PASSWORD, makeOp, newEmail, tickOp } from './people.js';
 
 export const SCENE_DATE = '2025-01-06';
@@ -21,6 +22,20 @@ const CLIENTS = { ...signedOut, ...everyone(403), client: 'ok', otherClient: 'ok
 const THIS_CLIENT = { ...CLIENTS, otherClient: 404 };
 const PROS = { ...signedOut, ...everyone('ok'), client: 403, otherClient: 403 };
 const THIS_PRO = { ...PROS, otherPro: 404, formerPro: 404 };
+
+const THIS_LINK = { ...signedOut, ...everyone(404), client: 'ok', pro: 'ok' };
+// These take a secret in place of a sign-in, and being signed in is no substitute.
+const WRONG_SECRET = { stranger: 400, ...everyone(400) };
+
+/** Turns Google's routes on. No request here gets far enough to contact Google. */
+export const ROUTE_SETTINGS = {
+  GOOGLE_CLIENT_ID: 'sample-id',
+  GOOGLE_CLIENT_SECRET: 'sample-secret',
+  RATE_LIMIT_SCALE: '1000',
+};
+
+const SECRET = 's'.repeat(43);
+const RETURN_TO = `returnTo=${encodeURIComponent('coachplan://google')}`;
 
 const ofClient = (rest) => (scene) => `/pro/clients/${scene.client.id}${rest}`;
 const ops = (makeOne) => (scene) => ({ ops: [makeOne(scene)] });
@@ -45,6 +60,23 @@ export const ROUTES = [
     body: ({ bystander }) => ({ email: bystander.email, password: PASSWORD }),
   },
   { route: 'POST /auth/signout', access: OWN_ACCOUNT, endsScene: true },
+  { route: 'POST /auth/recover', access: ANYONE, body: () => ({ email: newEmail() }) },
+  { route: 'POST /auth/reset', access: WRONG_SECRET, body: () => ({ token: SECRET, password: PASSWORD }) },
+  { route: 'GET /auth/google/offer', access: ANYONE, path: () => `/auth/google/offer?${RETURN_TO}` },
+  { route: 'GET /auth/google', access: ANYONE, path: () => `/auth/google?${RETURN_TO}&challenge=${SECRET}` },
+  {
+    route: 'GET /auth/google/callback',
+    access: ANYONE,
+    path: () => `/auth/google/callback?state=${SECRET}&error=access_denied`,
+  },
+  {
+    route: 'POST /auth/google/trade',
+    access: WRONG_SECRET,
+    body: () => ({ token: SECRET, verifier: SECRET }),
+  },
+
+  { route: 'DELETE /account', access: OWN_ACCOUNT, endsScene: true },
+  { route: 'PUT /push-token', access: OWN_ACCOUNT, body: () => ({ token: randomUUID(), platform: 'ios' }) },
   { route: 'GET /account', access: OWN_ACCOUNT },
   {
     route: 'PUT /account',
@@ -100,6 +132,25 @@ export const ROUTES = [
 
   { route: 'GET /pro/clients', access: PROS },
   { route: 'GET /pro/clients/:id', access: THIS_PRO, path: ofClient('') },
+
+  { route: 'POST /media', access: THIS_LINK, body: ({ linkId }) => mediaForm(linkId, samplePng()) },
+  { route: 'GET /media/:mediaKey', access: THIS_LINK, path: ({ photo }) => `/media/${photo.mediaKey}` },
+  {
+    route: 'PUT /messages/:id',
+    access: THIS_LINK,
+    path: () => `/messages/${randomUUID()}`,
+    body: ({ linkId }) => ({ linkId, kind: 'text', text: 'Hello' }),
+  },
+  {
+    route: 'GET /messages',
+    access: THIS_LINK,
+    path: ({ linkId, photo }) => `/messages?linkId=${linkId}&before=${photo.id}`,
+  },
+  {
+    route: 'POST /messages/read',
+    access: THIS_LINK,
+    body: ({ linkId, photo }) => ({ linkId, upTo: photo.id }),
+  },
 ];
 
 /** A row's { method, path, body } in a scene. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { samplePlan } from '@coachplan/domain/samples';
 import { setRole } from '../../src/service.js';
+import { sendPhoto, sendText } from './chat.js';
 import { quickClient } from './crowd.js';
 import { ok } from './fetchClient.js';
 import { link, makeOp, publish, sendOps, signUpClient } from './people.js';
@@ -37,7 +38,9 @@ export async function buildScene(server) {
   const { link: made } = await ok(client.post('/link', { code, replace: true }));
   const plan = await publish(pro, client, { ...samplePlan(randomUUID), note: PRIVATE });
   await sendOps(client, [makeOp('bodyEntry', { date: SCENE_DATE, weightKg: 70, note: PRIVATE })]);
+  await sendText(client, made.id, PRIVATE);
+  const photo = await sendPhoto(client, made.id);
 
   const people = { stranger: server.api, client, pro, formerPro, otherClient, otherPro, bystander };
-  return { ...people, code, openCode, linkId: made.id, plan };
+  return { ...people, code, openCode, linkId: made.id, plan, photo };
 }
