@@ -33,6 +33,7 @@ test('a new client needs a plan, and a pull counts as a sync but not as activity
     linkId,
     lastActivityAt: null,
     lastSyncedAt: null,
+    lastSyncedOn: null,
     hasIntake: false,
     planVersion: null,
     unread: 0,
@@ -94,14 +95,14 @@ test("the detail tells by the server's clock whether the intake changed since th
   assert.equal((await detail()).intakeChangedSincePublish, false);
 });
 
-/** The reads that the database's profiler sees while `work` runs, apart from the sockets' own. */
+/** The reads that the database's profiler sees while `work` runs, apart from those made on a timer. */
 async function readsDuring(work) {
   await server.db.command({ profile: 2 });
   await work();
   await server.db.command({ profile: 0 });
   const reads = await server.db
     .collection('system.profile')
-    .find({ ns: { $not: /socketevents/ }, nreturned: { $exists: true } })
+    .find({ ns: { $not: /socketevents|storeinfo/ }, nreturned: { $exists: true } })
     .project({ ns: 1, responseLength: 1, docsExamined: 1 })
     .toArray();
   await server.db.dropCollection('system.profile');
