@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
-import { MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { DefaultTheme, PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider, SafeAreaView, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Button } from './components/Button.js';
 import { EmptyState } from './components/EmptyState.js';
@@ -13,7 +13,7 @@ import { useLaunch } from './hooks/useLaunch.js';
 import { SessionContext } from './hooks/useSession.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
 
-const PAPER_THEME = { ...MD3LightTheme, colors: { ...MD3LightTheme.colors, ...paperColors } };
+const PAPER_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, ...paperColors } };
 const PAPER_SETTINGS = { icon: ({ name, size, color }) => <Icon name={name} size={size} color={color} /> };
 
 function SignedIn({ account, scope, intakeDue }) {
