@@ -53,7 +53,7 @@ export function SyncProblemsSheet({ onClose }) {
           danger
           title="Discard this change?"
           text={`${discarding.title}: ${discarding.change}. It will not be sent.`}
-          confirmLabel="Discard"
+          confirmLabel="Discard change"
           cancelLabel="Keep it"
           onConfirm={() => discard(discarding.opId)}
           onCancel={() => setDiscardingId(null)}

@@ -65,7 +65,7 @@ test('a refused write leaves the day, shows its reason, and is discarded only af
   await press('button', 'Discard Lunch, Wednesday');
   await press('button', 'Keep it');
   await press('button', 'Discard Lunch, Wednesday');
-  await press('button', 'Discard');
+  await press('button', 'Discard change');
   expect(screen.queryByText(/not synced/)).toBeNull();
   const keys = await AsyncStorage.getAllKeys();
   expect(keys.filter((key) => key.startsWith(`cp/${client.user.id}/unsent/`))).toEqual([]);

@@ -2,7 +2,7 @@
 export const MAX_ATTEMPTS = 5;
 
 const FIRST_DELAY_MS = 1000;
-const LONGEST_DELAY_MS = 60_000;
+const LONGEST_DELAY_MS = 30_000;
 // A try with no connection costs the server nothing, and nothing may announce that signal is back.
 const LONGEST_OFFLINE_DELAY_MS = 10_000;
 

@@ -1,6 +1,6 @@
 import { recordKey, winningRecord } from '@coachplan/domain';
 import { createQueue } from '../tasks.js';
-import { groupByShelf, monthOfShelf, SHELF_PREFIX } from './shelves.js';
+import { groupByShelf, LOGS_PREFIX, logsShelf, SHELF_PREFIX } from './shelves.js';
 
 // A stored shelf is { records, partial?, stampFloor? }. A partial one was emptied to make room, or was
 // damaged, and must be fetched again. `stampFloor` is the greatest stamp that it used to hold.
@@ -110,7 +110,13 @@ export function createConfirmed({ storage, lock, withRoom, onChange, onUnreadabl
     /** Takes in what another tab stored, and puts back anything that its write ran over. */
     async reread(shelf) {
       if (!loaded.has(shelf) && !isFollowed(shelf)) return;
-      await mergeShelf(shelf, [...(loaded.get(shelf)?.byKey.values() ?? [])]);
+      await alone(async () => {
+        const stored = await read(shelf);
+        await show(shelf, stored.byKey.values());
+        // A partial shelf was emptied on purpose.
+        if (!stored.partial && mergeInto(stored.byKey, loaded.get(shelf).byKey.values()))
+          await save(shelf, stored);
+      });
     },
 
     /** All that this phone holds on a shelf, loaded or not. */
@@ -138,11 +144,11 @@ export function createConfirmed({ storage, lock, withRoom, onChange, onUnreadabl
         onChange([shelf]);
       }),
 
-    /** Empties the oldest stored shelf before a month. False when there is none left to empty. */
-    evictOldest: (beforeMonth) =>
+    /** Empties the oldest month of logs before that of `date`. False when there is none left to empty. */
+    evictOldest: (date) =>
       alone(async () => {
-        const old = (await storage.keys(SHELF_PREFIX)).filter((shelf) => monthOfShelf(shelf) < beforeMonth);
-        for (const shelf of old.sort((a, b) => (monthOfShelf(a) < monthOfShelf(b) ? -1 : 1))) {
+        const older = (await storage.keys(LOGS_PREFIX)).filter((shelf) => shelf < logsShelf(date));
+        for (const shelf of older.sort()) {
           const { byKey, stampFloor } = await read(shelf);
           if (byKey.size === 0) continue;
           const stamps = Array.from(byKey.values(), (record) => record.payload.updatedAt);

@@ -1,4 +1,4 @@
-import { addDays, datesBetween, monthOf, versionsNeeded } from '@coachplan/domain';
+import { addDays, datesBetween, versionsNeeded } from '@coachplan/domain';
 import { BODY_PREFIX, logsShelf } from './shelves.js';
 
 const KEPT_DAYS = 90;
@@ -65,9 +65,9 @@ export function createHistory({ clock, confirmed, outbox, planCache, feed, view 
     async makeRoom() {
       const weekAgo = addDays(clock.today(), -7);
       return (
-        (await confirmed.evictOldest(monthOf(firstKeptDate()))) ||
+        (await confirmed.evictOldest(firstKeptDate())) ||
         (await planCache.keepOnly(versionsFor(datesBetween(weekAgo, clock.today())))) ||
-        confirmed.evictOldest(monthOf(weekAgo))
+        confirmed.evictOldest(weekAgo)
       );
     },
   };

@@ -5,7 +5,7 @@ import { monthOf } from '@coachplan/domain';
 export const SHELF_PREFIX = 'records/';
 export const BODY_PREFIX = 'records/body/';
 export const INTAKE_SHELF = 'records/intake';
-const LOGS_PREFIX = 'records/logs/';
+export const LOGS_PREFIX = 'records/logs/';
 
 export const logsShelf = (date) => LOGS_PREFIX + monthOf(date);
 
@@ -14,9 +14,6 @@ export function shelfOf({ table, payload }) {
   if (table === 'intake') return INTAKE_SHELF;
   return table === 'bodyEntry' ? BODY_PREFIX + monthOf(payload.date) : logsShelf(payload.date);
 }
-
-/** Undefined for the intake. */
-export const monthOfShelf = (shelf) => shelf.split('/')[2];
 
 export function groupByShelf(records) {
   const groups = new Map();

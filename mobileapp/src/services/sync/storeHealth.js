@@ -1,3 +1,5 @@
+import { createQueue } from '../tasks.js';
+
 const FULL = Object.freeze({
   code: 'full',
   message: 'This device has no room to save your changes. Free some space and try again.',
@@ -15,11 +17,22 @@ const isBeyondRoom = (error) => ['newer_format', 'cleared'].includes(error?.code
 export function createStoreHealth({ makeRoom, onChange }) {
   let writeError = null;
   let readError = null;
+  const inTurn = createQueue();
 
   function setWriteError(error) {
     if (writeError?.code === error?.code) return;
     writeError = error;
     onChange();
+  }
+
+  async function freeUntilItFits(write) {
+    for (;;) {
+      try {
+        return await write();
+      } catch (error) {
+        if (isBeyondRoom(error) || !(await makeRoom())) throw error;
+      }
+    }
   }
 
   return {
@@ -30,16 +43,14 @@ export function createStoreHealth({ makeRoom, onChange }) {
      * failure counts as that: in a store that is broken instead, freeing space fails too.
      */
     async withRoom(write) {
-      for (;;) {
-        try {
-          await write();
-          return setWriteError(null);
-        } catch (cause) {
-          if (!isBeyondRoom(cause) && (await makeRoom().catch(() => false))) continue;
-          const { code, message } = isBeyondRoom(cause) ? cause : FULL;
-          setWriteError({ code, message });
-          throw Object.assign(new Error(message, { cause }), { code });
-        }
+      try {
+        // Writes that fail together take turns, so that no more is freed than they need.
+        await write().catch(() => inTurn(() => freeUntilItFits(write)));
+        setWriteError(null);
+      } catch (cause) {
+        const { code, message } = isBeyondRoom(cause) ? cause : FULL;
+        setWriteError({ code, message });
+        throw Object.assign(new Error(message, { cause }), { code });
       }
     },
 
