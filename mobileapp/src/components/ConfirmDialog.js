@@ -1,4 +1,4 @@
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { palette, radius, size } from '../constants/theme.js';
 import { Button } from './Button.js';
@@ -28,29 +28,34 @@ export function ConfirmDialog({
       aria-label={title}
       onRequestClose={onCancel}
     >
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Text variant="section" heading={1}>
-            {title}
-          </Text>
-          {text ? <Text color={palette.secondary}>{text}</Text> : null}
-          {children}
-          <Notice tone="error" text={error} />
-          <Button
-            label={confirmLabel}
-            danger={danger}
-            busy={busy}
-            disabled={confirmDisabled}
-            onPress={onConfirm}
-          />
-          <Button variant="text" label={cancelLabel} onPress={onCancel} />
-        </ScrollView>
-      </Dialog>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <Text variant="section" heading={1}>
+                {title}
+              </Text>
+              {text ? <Text color={palette.secondary}>{text}</Text> : null}
+              {children}
+              <Notice tone="error" text={error} />
+              <Button
+                label={confirmLabel}
+                danger={danger}
+                busy={busy}
+                disabled={confirmDisabled}
+                onPress={onConfirm}
+              />
+              <Button variant="text" label={cancelLabel} onPress={onCancel} />
+            </ScrollView>
+          </Dialog>
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   dialog: {
     width: '88%',
     maxWidth: 420,

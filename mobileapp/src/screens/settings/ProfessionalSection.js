@@ -30,7 +30,7 @@ export function ProfessionalSection() {
   if (!link) {
     return (
       <Section title="Your professional">
-        <ActionRow icon="key-outline" label="Enter a code" detail="Not linked" onPress={navigation.goBack} />
+        <ActionRow icon="key-outline" label="Not linked. Enter a code" onPress={navigation.goBack} />
       </Section>
     );
   }
