@@ -1,3 +1,6 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { webAppDir } from '../backend/src/config/paths.js';
 import { expect, offlineReady, test } from './support/index.js';
 
 const emailButton = (page) => page.getByRole('button', { name: 'Email' });
@@ -8,6 +11,16 @@ test('the address of the server opens the app, which then opens with no signal',
   await offlineReady(page);
 
   await page.context().setOffline(true);
-  await page.goto('/app/a/screen/never/opened');
-  await expect(emailButton(page)).toBeVisible();
+  for (const address of ['/app', '/app/a/screen/never/opened']) {
+    await page.goto(address);
+    await expect(emailButton(page)).toBeVisible();
+  }
+
+  const codeAndFonts = fs
+    .readdirSync(webAppDir, { recursive: true })
+    .filter((file) => /\.(js|ttf)$/.test(file) && file !== 'sw.js');
+  expect(codeAndFonts.map((file) => path.extname(file))).toContain('.ttf');
+  const fetchAll = (files) =>
+    Promise.all(files.map((file) => fetch(`/app/${file}`, { cache: 'no-store' }).then(({ ok }) => ok)));
+  expect(await page.evaluate(fetchAll, codeAndFonts)).not.toContain(false);
 });

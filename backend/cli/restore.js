@@ -2,6 +2,8 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose from 'mongoose';
 import { SetupError } from '../src/config/setupError.js';
+import { idsDeletedSince } from '../src/modules/account/account.service.js';
+import { deleteAccount } from '../src/modules/account/deletion.service.js';
 import { STORE_FORMAT, migrate, startNewEpoch } from '../src/service.js';
 import { EPOCH_CHECK_MS } from '../src/store/followRestores.js';
 import { readStoreInfo, setRestoring } from '../src/store/storeInfo.js';
@@ -9,6 +11,7 @@ import { STAGING, backUp, collectionNames, dataCollectionNames, datedFileName } 
 import { readBackupFile } from './backupFile.js';
 
 const BATCH_BYTES = 2_000_000;
+const CLOCK_MARGIN_MS = 86_400_000;
 const REQUESTS_IN_PROGRESS_MS = 2000;
 
 const collection = (name) => mongoose.connection.db.collection(name);
@@ -80,8 +83,11 @@ export async function restore(file, { dataDir }) {
   try {
     const { names, ...staged } = await stage(file);
     const copy = await pauseAndKeepCopy(dataDir);
+    const deleted = await idsDeletedSince(new Date(staged.takenAt - CLOCK_MARGIN_MS));
     await swapIn(names);
     await migrate();
+    // A backup must not bring back an account that its owner has deleted.
+    for (const userId of deleted) await deleteAccount(userId);
     await startNewEpoch();
     await sleep(2 * EPOCH_CHECK_MS);
     await setRestoring(false);

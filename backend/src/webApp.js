@@ -22,17 +22,16 @@ const securityHeaders = helmet({
   },
 });
 
-function setCacheHeader(response, file) {
-  response.set(
-    'Cache-Control',
-    NAMED_BY_CONTENT.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
-  );
+function setFileHeaders(response, file) {
+  const lifetime = NAMED_BY_CONTENT.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache';
+  response.set('Cache-Control', lifetime);
+  if (path.basename(file) === 'sw.js') response.set('Service-Worker-Allowed', BASE);
 }
 
 /** Serves the web build at /app/. Any path there that isn't a file's is a screen, and gets the page. */
 export function webApp(dir = webAppDir) {
   const files = express.Router();
-  files.use(securityHeaders, compression(), express.static(dir, { setHeaders: setCacheHeader }));
+  files.use(securityHeaders, compression(), express.static(dir, { setHeaders: setFileHeaders }));
   files.get('/{*screen}', (request, response, next) => {
     if (path.extname(request.path)) return next();
     response.set('Cache-Control', 'no-cache').sendFile('index.html', { root: dir }, (error) => {

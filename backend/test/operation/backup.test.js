@@ -156,6 +156,19 @@ test('a restore from a wrong, cut, damaged or newer file changes nothing', async
   assert.deepEqual(await ticksOf(client), [tick.id]);
 });
 
+test('a restore does not bring back an account that was deleted after the backup', async (t) => {
+  const site = installation(t);
+  const server = await site.start();
+  const { client } = await site.coachedClient(server);
+  const file = path.join(site.dataDir, 'good.backup');
+  await succeeds(site.operator('backup', file));
+  await ok(client.delete('/account'));
+
+  await succeeds(site.operator('restore', file));
+  assert.equal(await outcome(client.get('/account')), '401 account_deleted');
+  assert.equal(await withDb(site, (db) => db.collection('plans').countDocuments()), 0);
+});
+
 test('a restore that is killed leaves the server refusing requests, and can be run again', async (t) => {
   const site = installation(t);
   const server = await site.start();

@@ -1,4 +1,3 @@
-import { getPathFromState } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
@@ -24,8 +23,6 @@ export function linkingFor(home) {
   const { Tabs, ...others } = PATHS;
   return {
     prefixes: [Linking.createURL('/')],
-    // Without its slash, home would lie outside the service worker's scope and not open offline.
-    getPathFromState: (state, config) => getPathFromState(state, config).replace(/^\/app(?=$|\?)/, '/app/'),
     config: {
       path: Platform.OS === 'web' && !__DEV__ ? 'app' : undefined,
       initialRouteName: home,
