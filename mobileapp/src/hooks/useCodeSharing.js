@@ -1,7 +1,6 @@
-import * as Clipboard from 'expo-clipboard';
 import { useEffect, useState } from 'react';
 import { APP_NAME } from '../constants/wording.js';
-import { shareText } from '../services/shareText';
+import { copyText, shareText } from '../services/sharing';
 
 const CONFIRMATION_MS = 2500;
 
@@ -20,7 +19,7 @@ export function useCodeSharing(code) {
     action().catch(() => setFailure(message));
   };
   const copy = async () => {
-    if (!(await Clipboard.setStringAsync(code))) throw new Error('The clipboard refused');
+    if (!(await copyText(code))) throw new Error('The clipboard refused');
     setCopied(true);
   };
   const share = () => shareText(`Enter this code in ${APP_NAME} to link with me: ${code}`);

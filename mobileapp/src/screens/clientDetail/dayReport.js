@@ -76,7 +76,7 @@ export function dayReport(history, date, client) {
   ].filter(Boolean);
   return {
     day,
-    label: day ? dayLabel(day) : lines.length === 0 && 'Nothing recorded',
+    label: day ? dayLabel(day) : lines.length === 0 && 'No plan of yours on this day',
     isUnsynced: client.lastSyncedOn === null || date > client.lastSyncedOn,
     lines,
   };

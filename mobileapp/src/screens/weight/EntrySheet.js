@@ -44,13 +44,14 @@ export function EntrySheet({ entry, onClose }) {
   const today = useCalendarStore((calendar) => calendar.today);
   const { entries, save, remove } = useBodyEntries();
   const [question, ask] = useState(null);
+  const formerDate = entry?.date;
 
   async function store(typed) {
-    await save(typed, entry?.date);
+    await save(typed, formerDate);
     onClose();
   }
   async function storeOrAsk(typed) {
-    const held = typed.date !== entry?.date && entries?.find(({ date }) => date === typed.date);
+    const held = typed.date !== formerDate && entries?.find(({ date }) => date === typed.date);
     if (!held) return store(typed);
     return ask({
       title: `Replace the entry for ${longDate(held.date, today)}?`,
@@ -63,9 +64,9 @@ export function EntrySheet({ entry, onClose }) {
 
   const askToDelete = () =>
     ask({
-      title: `Delete the entry for ${longDate(entry.date, today)}?`,
+      title: `Delete the entry for ${longDate(formerDate, today)}?`,
       confirmLabel: 'Delete',
-      action: () => remove(entry.date).then(onClose),
+      action: () => remove(formerDate).then(onClose),
     });
   const askToDiscard = () =>
     ask({
