@@ -6,6 +6,7 @@ import { SafeAreaProvider, SafeAreaView, initialWindowMetrics } from 'react-nati
 import { Button } from './components/Button.js';
 import { EmptyState } from './components/EmptyState.js';
 import { Icon } from './components/Icon.js';
+import { MessageNotices } from './components/MessageNotices.js';
 import { SyncBanner } from './components/SyncBanner.js';
 import { Toasts } from './components/Toasts.js';
 import { palette, paperColors } from './constants/theme.js';
@@ -21,6 +22,7 @@ function SignedIn({ account, scope, intakeDue }) {
     <SessionContext value={{ account, scope }}>
       <QueryClientProvider client={scope.queryClient}>
         <SyncBanner />
+        <MessageNotices />
         <RootNavigator account={account} intakeDue={intakeDue} />
       </QueryClientProvider>
     </SessionContext>

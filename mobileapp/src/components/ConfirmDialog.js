@@ -45,7 +45,7 @@ export function ConfirmDialog({
                 disabled={confirmDisabled}
                 onPress={onConfirm}
               />
-              <Button variant="text" label={cancelLabel} onPress={onCancel} />
+              {cancelLabel ? <Button variant="text" label={cancelLabel} onPress={onCancel} /> : null}
             </ScrollView>
           </Dialog>
         </View>

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { ScreenBoundary } from '../components/ScreenBoundary.js';
+import { useUnreadCount } from '../hooks/useMessages.js';
+import { MessagesScreen } from '../screens/messages/MessagesScreen.js';
 import { ShoppingScreen } from '../screens/shopping/ShoppingScreen.js';
 import { TodayScreen } from '../screens/today/TodayScreen.js';
 import { WeightScreen } from '../screens/weight/WeightScreen.js';
@@ -9,6 +11,7 @@ import { TabBar } from './TabBar.js';
 const Tabs = createBottomTabNavigator();
 
 export function ClientTabs() {
+  const unread = useUnreadCount();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
@@ -19,6 +22,7 @@ export function ClientTabs() {
       <Tabs.Screen name="Workout" getComponent={() => WorkoutScreen} />
       <Tabs.Screen name="Shopping" getComponent={() => ShoppingScreen} />
       <Tabs.Screen name="Weight" getComponent={() => WeightScreen} />
+      <Tabs.Screen name="Messages" getComponent={() => MessagesScreen} options={{ tabBarBadge: unread }} />
     </Tabs.Navigator>
   );
 }

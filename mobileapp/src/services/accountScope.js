@@ -4,7 +4,10 @@ import { createCaller, createTransport } from './api.js';
 import { createEvents } from './events.js';
 import { newId } from './ids';
 import { startLiveSignals } from './liveSignals.js';
+import { createMessages } from './messages/index.js';
+import { createMediaFiles } from './messages/mediaFiles';
 import { lockAcrossTabs, onOtherTabWrite } from './otherTabs';
+import { createPushService } from './push.js';
 import { createSync } from './sync/index.js';
 
 const clock = {
@@ -30,7 +33,12 @@ export async function openAccountScope({ token, user, storage, onSignedOut }) {
   const queryClient = new QueryClient({ defaultOptions: QUERY_DEFAULTS });
   const lock = lockAcrossTabs(`cp/${user.id}`);
   const sync = createSync({ storage, transport, clock, newId, onSignedOut, lock });
-  const stops = [];
+  const call = createCaller(transport, onSignedOut);
+  const userId = user.id;
+  const files = createMediaFiles(userId);
+  const messages = createMessages({ userId, storage, transport, events, files, clock, newId, onSignedOut });
+  const push = createPushService({ userId, events, storage, call });
+  const stops = [messages.close, push.unregister];
 
   events.on('wake', () => queryClient.invalidateQueries());
   events.on('account:changed', () => queryClient.invalidateQueries());
@@ -39,18 +47,21 @@ export async function openAccountScope({ token, user, storage, onSignedOut }) {
     await sync.open();
     events.on('wake', () => sync.wake());
     events.on('logs:changed', () => sync.pull());
-    events.on('plan:updated', () => sync.refreshPlan());
+    push.onReceive(() => sync.refreshPlan());
   }
 
   return {
     token,
     storage,
     transport,
-    call: createCaller(transport, onSignedOut),
+    call,
     events,
     queryClient,
     sync,
+    messages,
+    push,
     goLive() {
+      push.register();
       stops.push(startLiveSignals({ token, events, onSignedOut }));
     },
     async close() {

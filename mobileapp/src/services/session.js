@@ -114,7 +114,11 @@ export async function endSession(code) {
     await tokenVault.clear();
     await AsyncStorage.removeItem(ACCOUNT_KEY);
   }
-  await (code === 'account_deleted' ? scope.storage.clearAll() : scope.storage.clearCache());
+  const isDeleted = code === 'account_deleted';
+  await Promise.all([
+    isDeleted ? scope.storage.clearAll() : scope.storage.clearCache(),
+    scope.messages.wipeFiles({ unsentToo: isDeleted }),
+  ]);
 }
 
 /** Works with no connection: the phone forgets the token whether or not the server hears of it. */

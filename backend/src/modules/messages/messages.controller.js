@@ -2,7 +2,7 @@ import { markRead, pageOfThread, sendMessage } from './messages.service.js';
 
 export async function putMessage(req, res) {
   const { id, ...content } = req.input;
-  res.json({ message: await sendMessage(id, req.user.id, content) });
+  res.json({ message: await sendMessage(id, req.user, content) });
 }
 
 export async function listMessages(req, res) {

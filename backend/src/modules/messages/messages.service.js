@@ -43,7 +43,7 @@ async function insertOnce(session, fields) {
 }
 
 /** Safe to repeat: the message that first took this id stands. */
-export async function sendMessage(id, senderId, content) {
+export async function sendMessage(id, { id: senderId, displayName: senderName }, content) {
   const link = await requireOwnLink(content.linkId, senderId);
   if (content.kind !== 'text') await checkMedia(content, senderId);
   const isClient = senderId === link.clientId;
@@ -51,7 +51,7 @@ export async function sendMessage(id, senderId, content) {
   const { stored, isNew } = await inTransaction((session) => insertOnce(session, fields));
 
   const message = publicMessage(stored);
-  if (isNew) emitToLink(link.id, 'message:new', { message });
+  if (isNew) emitToLink(link.id, 'message:new', { message, senderName });
   if (isClient) await updateUser(senderId, { $max: { lastActivityAt: stored.createdAt } });
   return message;
 }

@@ -1,0 +1,153 @@
+import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@coachplan/domain';
+import { coachedClient, expect, offlineReady, ok, publish, sendText, test } from './support/index.js';
+import {
+  MESSAGES,
+  attach,
+  button,
+  drawJpeg,
+  filesOnDevice,
+  mine,
+  openThreadAsPro,
+  storedMessages,
+  theirs,
+  write,
+} from './support/messages.js';
+
+test('text goes both ways, and is read only once its thread is in view', async ({ server, openApp }) => {
+  const { client, pro, link } = await coachedClient(server);
+  const page = await openApp(client, MESSAGES);
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  await write(page, '  <b>Rice</b> or pasta? ');
+  await expect(mine(page)).toContainText(/^<b>Rice<\/b> or pasta\?.*Sent$/);
+  await page.getByRole('tab', { name: 'Today' }).click();
+
+  const proPage = await openThreadAsPro(openApp, pro, client);
+  await expect(theirs(proPage)).toContainText('<b>Rice</b> or pasta?');
+  await proPage.getByRole('textbox', { name: 'Message' }).fill('Rice');
+  await proPage.getByRole('tab', { name: 'Logs' }).click();
+  await proPage.getByRole('tab', { name: /^Messages/ }).click();
+  await proPage.getByRole('textbox', { name: 'Message' }).press('Enter');
+
+  const tab = page.getByRole('tab', { name: 'Messages, 1 unread' });
+  await expect(tab).toBeVisible();
+  expect((await storedMessages(pro, link))[1]).toMatchObject({ text: 'Rice', readAt: null });
+  await tab.click();
+  await expect(mine(proPage)).toContainText('Read');
+  await expect(mine(page)).toContainText('Read');
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await expect(page.getByRole('tab', { name: 'Messages', exact: true })).toBeVisible();
+});
+
+test('text past the limit is kept in the field, with the reason', async ({ server, openApp }) => {
+  const { client } = await coachedClient(server);
+  const page = await openApp(client, MESSAGES);
+  await page.getByRole('textbox', { name: 'Message' }).fill('x'.repeat(LIMITS.noteChars + 1));
+  await expect(page.getByRole('alert')).toContainText('at most 4,000 characters');
+  await expect(button(page, 'Send')).toBeDisabled();
+  await write(page, 'x'.repeat(LIMITS.noteChars));
+  await expect(mine(page)).toContainText('Sent');
+});
+
+test('what is sent offline survives a restart and arrives once, in order', async ({ server, openApp }) => {
+  const { client, pro, link } = await coachedClient(server);
+  await sendText(pro, link.id, 'How was lunch?');
+  const page = await openApp(client, MESSAGES);
+  await expect(theirs(page)).toBeVisible();
+  await offlineReady(page);
+  await page.context().setOffline(true);
+  await attach(page, await drawJpeg(page, 40, 30));
+  await expect(mine(page)).toHaveCount(1);
+  await write(page, 'Like this');
+  await expect(mine(page)).toHaveText([/Sending$/, /Sending$/]);
+
+  await page.reload();
+  await expect(theirs(page)).toContainText('How was lunch?');
+  await expect(mine(page)).toHaveText([/^Like this.*Sending$/, /Sending$/]);
+  await expect(page.getByRole('img', { name: 'Photo' })).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(mine(page)).toHaveText([/Sent$/, /Sent$/]);
+  expect((await storedMessages(pro, link)).map(({ kind }) => kind)).toEqual(['text', 'photo', 'text']);
+  await expect.poll(() => filesOnDevice(page)).toEqual(['cache']);
+});
+
+test('a message for a link that has ended is reported, and can be discarded', async ({ server, openApp }) => {
+  const { client } = await coachedClient(server);
+  const page = await openApp(client, MESSAGES);
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  await page.context().setOffline(true);
+  await write(page, 'One last thing');
+  await ok(client.delete('/link'));
+  await page.context().setOffline(false);
+
+  const report = page.getByText('“One last thing” could not be sent: the link has ended.');
+  await expect(page.getByText('No plan yet, enter your code')).toBeVisible();
+  await expect(report).toBeVisible();
+  await button(page, 'Discard').click();
+  await expect(report).toBeHidden();
+  expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain('unsent/');
+});
+
+test('a thread of 10,000 opens on one page, and loads older ones on scroll', async ({ server, openApp }) => {
+  const { client, pro, link } = await coachedClient(server);
+  const history = Array.from({ length: 10_000 }, (_, at) => ({
+    _id: randomUUID(),
+    linkId: link.id,
+    number: at + 1,
+    senderId: pro.id,
+    kind: 'text',
+    text: `Sample ${at + 1}`,
+    createdAt: new Date(),
+    readAt: new Date(),
+  }));
+  await server.db.collection('messages').insertMany(history);
+  const page = await openApp(client, MESSAGES);
+  await expect(page.getByText('Sample 10000')).toBeInViewport();
+
+  await page.mouse.move(195, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, -600);
+    await expect(page.getByText('Sample 9840')).toBeAttached({ timeout: 100 });
+  }).toPass({ intervals: [50] });
+  expect(await theirs(page).count()).toBeLessThan(150);
+
+  await sendText(pro, link.id, 'Out of sight');
+  await expect(page.getByRole('tab', { name: 'Messages, 1 unread' })).toBeVisible();
+  await write(page, 'Back to the newest');
+  await expect(page.getByText('Out of sight')).toBeInViewport();
+  await expect.poll(async () => (await ok(client.get(`/messages?linkId=${link.id}`))).unread).toBe(0);
+});
+
+test('the toggles switch the notices, and the plan arrives either way', async ({ server, openApp }) => {
+  const { client, pro, link, plan } = await coachedClient(server);
+  const page = await openApp(client);
+  const heading = (name) => page.getByRole('heading', { name });
+  const labelled = (label) => ({ ...plan, dayTypes: plan.dayTypes.map((type) => ({ ...type, label })) });
+  const tokens = () =>
+    server.db.collection('pushtokens').countDocuments({ userId: client.id, platform: 'web' });
+  await expect.poll(tokens).toBe(1);
+  // The pro's first message proves that the socket is up, whichever way it came.
+  await sendText(pro, link.id);
+  await expect(page.getByRole('tab', { name: 'Messages, 1 unread' })).toBeVisible();
+
+  await publish(pro, client, labelled('First change'));
+  await expect(page.getByText('A new plan has arrived')).toBeVisible();
+  await sendText(pro, link.id);
+  await expect(page.getByText('New message from Sample Professional')).toBeVisible();
+
+  await button(page, 'Settings').click();
+  for (const toggle of await page.getByRole('switch').all()) await toggle.click();
+  await expect(page.getByRole('switch', { checked: false })).toHaveCount(2);
+  await page.goto('/app/');
+  await expect(heading('First change')).toBeVisible();
+  await page.evaluate(() => {
+    window.everShown = '';
+    const note = () => (window.everShown += document.body.innerText);
+    new MutationObserver(note).observe(document.body, { subtree: true, childList: true });
+  });
+  await publish(pro, client, labelled('Second change'));
+  await expect(heading('Second change')).toBeVisible();
+  await sendText(pro, link.id);
+  await expect(page.getByRole('tab', { name: 'Messages, 3 unread' })).toBeVisible();
+  expect(await page.evaluate(() => window.everShown)).not.toMatch(/A new plan has arrived|New message from/);
+});

@@ -1,0 +1,92 @@
+import { localDate } from '@coachplan/domain';
+import { useRef, useState } from 'react';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { size } from '../../constants/theme.js';
+import { useThread } from '../../hooks/useThread.js';
+import { Button } from '../Button.js';
+import { EmptyState, Loading, QueryFallback } from '../EmptyState.js';
+import { Notice } from '../Notice.js';
+import { Composer } from './Composer.js';
+import { ThreadEntry } from './ThreadEntry.js';
+
+const NEAR_NEWEST_PX = 80;
+const HOLD_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_NEWEST_PX };
+
+const dateOf = (message) => message && localDate(new Date(message.createdAt));
+
+function OlderMessages({ older, onLoad }) {
+  if (older === 'none') return null;
+  const label = older === 'failed' ? 'Earlier messages did not load. Try again' : 'Earlier messages';
+  return <Button variant="text" label={label} busy={older === 'loading'} onPress={onLoad} />;
+}
+
+function NothingListed({ thread: { isLoaded, error, refresh } }) {
+  if (!isLoaded) return error ? <QueryFallback query={{ error, refetch: refresh }} /> : <Loading />;
+  return <EmptyState icon="chatbubbles-outline" title="No messages yet" text="Write the first one below." />;
+}
+
+export function Conversation({ linkId }) {
+  const listRef = useRef(null);
+  const [atNewest, setAtNewest] = useState(true);
+  const thread = useThread(linkId, atNewest);
+  const { list, older, error, isMine, loadOlder } = thread;
+
+  async function send(content) {
+    await thread.send(content);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  // The app's banner already says when it is offline.
+  const isStale = list.length > 0 && error && error.code !== 'offline';
+  return (
+    <View style={styles.conversation}>
+      {isStale ? (
+        <View style={styles.notice}>
+          <Notice tone="warning" text="New messages could not be fetched.">
+            <Button variant="text" label="Try again" onPress={thread.refresh} />
+          </Notice>
+        </View>
+      ) : null}
+      {list.length === 0 ? (
+        <View style={styles.empty}>
+          <NothingListed thread={thread} />
+        </View>
+      ) : (
+        <FlatList
+          ref={listRef}
+          inverted
+          role="region"
+          aria-label="Messages, newest first"
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          data={list}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => (
+            <ThreadEntry
+              message={item}
+              mine={isMine(item)}
+              date={dateOf(item) === dateOf(list[index + 1]) ? null : dateOf(item)}
+            />
+          )}
+          ListFooterComponent={<OlderMessages older={older} onLoad={loadOlder} />}
+          onEndReached={() => older === 'more' && loadOlder()}
+          onEndReachedThreshold={1}
+          onScroll={({ nativeEvent }) => setAtNewest(nativeEvent.contentOffset.y <= NEAR_NEWEST_PX)}
+          scrollEventThrottle={50}
+          maintainVisibleContentPosition={HOLD_POSITION}
+          initialNumToRender={15}
+          windowSize={7}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+        />
+      )}
+      <Composer linkId={linkId} send={send} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  conversation: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  notice: { paddingHorizontal: size.gutter },
+  empty: { flex: 1, overflow: 'hidden' },
+  list: { paddingHorizontal: size.gutter, paddingVertical: 4 },
+});

@@ -1,0 +1,56 @@
+import { Linking, Platform } from 'react-native';
+import { useToast } from '../../hooks/useToast.js';
+import { ConfirmDialog } from '../ConfirmDialog.js';
+
+const NEEDS = {
+  camera: {
+    title: 'Allow the camera',
+    why: 'The app needs the camera to take a photo for this conversation.',
+  },
+  library: {
+    title: 'Allow your photos',
+    why: 'The app needs your photo library to send a photo that you pick.',
+  },
+  microphone: { title: 'Allow the microphone', why: 'The app needs the microphone to record a voice note.' },
+};
+
+const STILL_WORKS = 'Text messages work without it.';
+
+// A page can't open the browser's settings, so it says where they are.
+const wayInBrowser = () =>
+  window.isSecureContext
+    ? 'Open this site’s settings from the icon beside the address, allow it there, and try again.'
+    : 'Browsers allow it only over HTTPS, whatever their settings.';
+
+/** Explains a denied 'camera', 'library' or 'microphone', and leads to the settings. */
+export function PermissionPrompt({ need, onClose }) {
+  const toast = useToast();
+  const { title, why } = NEEDS[need];
+  if (Platform.OS === 'web') {
+    const text = `${why} ${wayInBrowser()} ${STILL_WORKS}`;
+    return (
+      <ConfirmDialog
+        title={title}
+        text={text}
+        confirmLabel="OK"
+        cancelLabel={null}
+        onConfirm={onClose}
+        onCancel={onClose}
+      />
+    );
+  }
+  function openSettings() {
+    onClose();
+    Linking.openSettings().catch(toast.fail);
+  }
+  return (
+    <ConfirmDialog
+      title={title}
+      text={`${why} You can allow it in the phone’s settings. ${STILL_WORKS}`}
+      confirmLabel="Open settings"
+      cancelLabel="Not now"
+      onConfirm={openSettings}
+      onCancel={onClose}
+    />
+  );
+}

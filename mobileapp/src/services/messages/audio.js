@@ -1,0 +1,80 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+
+let stopCurrent = null;
+
+/** One voice note plays or records at a time. `stop` is called when another takes over. */
+export async function takeAudio(stop, { recording }) {
+  const previous = stopCurrent;
+  stopCurrent = stop;
+  if (previous !== stop) await previous?.();
+  await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: recording });
+}
+
+const AT_REST = { phase: 'idle', seconds: 0, error: null };
+
+/**
+ * Plays one voice note. `onChange` gets { phase, seconds, error }, and `phase` is 'idle', 'loading',
+ * 'playing' or 'paused'. It holds a player only from `toggle` to the note's end.
+ */
+export function createPlayback(onChange) {
+  let state = AT_REST;
+  let release = null;
+  let turn = 0;
+
+  function set(changes) {
+    state = { ...state, ...changes };
+    onChange(state);
+  }
+
+  function stop(error = null) {
+    turn += 1;
+    release?.();
+    release = null;
+    set({ ...AT_REST, error });
+  }
+  const giveWay = () => stop();
+
+  let player;
+
+  function play(media) {
+    player = createAudioPlayer({ uri: media.uri }, { updateInterval: 250 });
+    const updates = player.addListener('playbackStatusUpdate', ({ error, didJustFinish, currentTime }) => {
+      if (error) stop('This device cannot play that voice note');
+      else if (didJustFinish) stop();
+      else set({ seconds: currentTime });
+    });
+    release = () => {
+      updates.remove();
+      player.pause();
+      player.remove();
+      player.release();
+      media.release();
+    };
+    player.play();
+    set({ phase: 'playing' });
+  }
+
+  async function start(openMedia) {
+    const mine = (turn += 1);
+    set({ phase: 'loading', error: null });
+    try {
+      await takeAudio(giveWay, { recording: false });
+      const media = await openMedia();
+      if (mine === turn) play(media);
+      else media.release();
+    } catch (error) {
+      if (mine === turn) stop(error.message);
+    }
+  }
+
+  function toggle(openMedia) {
+    if (state.phase === 'idle') return start(openMedia);
+    if (state.phase === 'loading') return stop();
+    const pausing = state.phase === 'playing';
+    if (pausing) player.pause();
+    else player.play();
+    set({ phase: pausing ? 'paused' : 'playing' });
+  }
+
+  return { initial: AT_REST, toggle, stop: giveWay };
+}
