@@ -47,6 +47,8 @@ export async function writeServiceWorker(dir) {
     maximumFileSizeToCacheInBytes: 20_000_000,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     navigateFallback: 'index.html',
+    // A page that is open keeps its old code, and finds the old lazy chunks in the browser's HTTP cache.
+    skipWaiting: true,
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,
