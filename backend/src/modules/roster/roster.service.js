@@ -94,10 +94,11 @@ export async function clientsOf(proId) {
 
 export async function clientDetail(link) {
   const { clientId } = link;
-  const [user, intake, allListings] = await Promise.all([
+  const [user, intake, allListings, unread] = await Promise.all([
     userById(clientId),
     intakeOf(clientId),
     listingsOf(clientId),
+    unreadByLink(link.proId),
   ]);
   if (!isLive(user)) throw notFound('That is not one of your clients');
   const now = new Date();
@@ -111,6 +112,7 @@ export async function clientDetail(link) {
       linkedAt: link.createdAt,
       planVersion: run.versions.at(-1)?.version ?? null,
       planSince: run.since,
+      unread: unread.get(link.id) ?? 0,
     },
     intake: intake?.payload ?? null,
     intakeChangedSincePublish: intake?.storedAt > listings.at(-1)?.publishedAt,
