@@ -115,6 +115,20 @@ test('a voice note held and let go plays to its end for the professional', async
   await expect(theirs(proPage).getByRole('alert')).toHaveCount(0);
 });
 
+test('a finger that drifts while it holds the button keeps recording', async ({ server, openApp }) => {
+  const page = await openApp((await coachedClient(server)).client, { ...WITH_MICROPHONE, hasTouch: true });
+  const { x, y } = await button(page, 'Record a voice note').boundingBox();
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) => screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', { x: x + 20, y: y + 20 });
+  await expect(page.getByText('Recording')).toBeVisible();
+  await touch('touchMove', { x: x + 10, y: y - 30 });
+  await expect(page.getByText(/^0:0[2-9] \/ 3:00$/)).toBeVisible();
+  await expect(mine(page)).toHaveCount(0);
+  await touch('touchEnd');
+  await expect(mine(page)).toHaveText([/Sent$/]);
+});
+
 test('a voice note can be made or discarded by keyboard, and by clicks alone', async ({
   server,
   openApp,

@@ -126,7 +126,6 @@ test('the toggles switch the notices, and the plan arrives either way', async ({
   const tokens = () =>
     server.db.collection('pushtokens').countDocuments({ userId: client.id, platform: 'web' });
   await expect.poll(tokens).toBe(1);
-  // The pro's first message proves that the socket is up, whichever way it came.
   await sendText(pro, link.id);
   await expect(page.getByRole('tab', { name: 'Messages, 1 unread' })).toBeVisible();
 

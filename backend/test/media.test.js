@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { buffer } from 'node:stream/consumers';
 import { after, before, test } from 'node:test';
 import { LIMITS } from '@coachplan/domain';
+import mongoose from 'mongoose';
 import { eraseMediaOfLinks } from '../src/modules/media/media.service.js';
 import {
   coachedClient,
@@ -47,6 +49,13 @@ test('a file comes back whole to both people, typed by its bytes and not by its 
       assert.ok(body.equals(bytes));
     }
   }
+});
+
+test("the driver's own GridFS bucket reads a stored file", async () => {
+  const bytes = sampleM4a({ size: 600_000 });
+  const { mediaKey } = await ok(upload(client, link.id, bytes));
+  const bucket = new mongoose.mongo.GridFSBucket(server.db, { bucketName: 'media' });
+  assert.ok((await buffer(bucket.openDownloadStream(mediaKey))).equals(bytes));
 });
 
 test('anything else is refused, and nothing is stored', async () => {

@@ -23,19 +23,17 @@ function chosenRange(req, res, length) {
 
 export async function showMedia(req, res) {
   const { mediaKey } = req.params;
-  const { contentType, length } = await requireOwnMedia(mediaKey, req.user.id);
+  const { contentType, length, chunkSize } = await requireOwnMedia(mediaKey, req.user.id);
   const range = chosenRange(req, res, length);
   res.set({
     'Content-Type': contentType,
     'Content-Length': range.end - range.start + 1,
     'Accept-Ranges': 'bytes',
   });
-  const bytes = streamMedia(mediaKey, range);
   try {
-    await pipeline(bytes, res);
+    await pipeline(streamMedia(mediaKey, { ...range, chunkSize }), res);
   } catch (error) {
-    // Destroying the stream leaves its cursor open.
-    await bytes.abort();
+    // The reader may leave at any time.
     if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
   }
 }

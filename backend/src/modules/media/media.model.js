@@ -1,8 +1,7 @@
-import mongoose from 'mongoose';
 import { defineModel } from '../../store/defineModel.js';
 
-// GridFS's two collections. The driver's upload stream can't join a transaction, so they are
-// written directly, and read through the bucket.
+// GridFS's two collections. They are used directly, since the driver's upload stream can't join a
+// transaction, and its download stream holds a whole file in memory for a slow reader.
 const BUCKET = 'media';
 
 /** The `_id` is the media key, and `metadata` is { linkId, senderId, kind, contentType }. */
@@ -15,6 +14,3 @@ export const MediaFile = defineModel(
 export const MediaChunk = defineModel(`${BUCKET}.chunks`, { files_id: String, n: Number, data: Buffer }, [
   [{ files_id: 1, n: 1 }, { unique: true }],
 ]);
-
-export const mediaBucket = () =>
-  new mongoose.mongo.GridFSBucket(mongoose.connection.db, { bucketName: BUCKET });

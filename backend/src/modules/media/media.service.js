@@ -3,7 +3,7 @@ import { notFound } from '../../errors.js';
 import { inTransaction } from '../../store/transaction.js';
 import { holdLink, requireOwnLink } from '../links/links.service.js';
 import { inspect } from './inspect.js';
-import { MediaChunk, MediaFile, mediaBucket } from './media.model.js';
+import { MediaChunk, MediaFile } from './media.model.js';
 
 const CHUNK_BYTES = 255 * 1024;
 
@@ -41,10 +41,10 @@ export async function storeMedia(linkId, senderId, read) {
   return stored;
 }
 
-/** { linkId, senderId, kind, contentType, length }, or null. */
+/** { linkId, senderId, kind, contentType, length, chunkSize }, or null. */
 export async function describeMedia(key) {
   const file = await MediaFile.findById(key).lean();
-  return file && { ...file.metadata, length: file.length };
+  return file && { ...file.metadata, length: file.length, chunkSize: file.chunkSize };
 }
 
 /** As `describeMedia`, for one of the two people in its active link. Otherwise a 404. */
@@ -55,9 +55,15 @@ export async function requireOwnMedia(key, userId) {
   return media;
 }
 
-/** Bytes `start` to `end`, both included. */
-export const streamMedia = (key, { start, end }) =>
-  mediaBucket().openDownloadStream(key, { start, end: end + 1 });
+/** Bytes `start` to `end`, both included, one chunk at a time. */
+export async function* streamMedia(key, { start, end, chunkSize }) {
+  for (let n = Math.floor(start / chunkSize); n * chunkSize <= end; n += 1) {
+    const chunk = await MediaChunk.collection.findOne({ files_id: key, n }, { promoteBuffers: true });
+    if (!chunk) throw notFound('That file has been erased');
+    const offset = n * chunkSize;
+    yield chunk.data.subarray(Math.max(0, start - offset), end + 1 - offset);
+  }
+}
 
 /** Call it once the links have ended. Chunks go before their file, so a second run finishes a broken one. */
 export async function eraseMediaOfLinks(linkIds) {

@@ -35,6 +35,7 @@ export function createLane({ storage, requests, files, clock, newId, onSent, onC
   const load = () =>
     inTurn(async () => {
       const stored = (await storage.getMany(await storage.keys(PREFIX), () => {})).filter(Boolean);
+      if (stored.length + entries.length === 0) return;
       const known = new Map(entries.map((entry) => [entry.id, entry]));
       setEntries(stored.map((message) => known.get(message.id) ?? { ...message, ...FRESH }).sort(inOrder));
     });

@@ -1,0 +1,146 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import {
+  coachedClient,
+  eventually,
+  ok,
+  samplePng,
+  startTestServer,
+} from '../../../../backend/test/support/index.js';
+import { MAX_ATTEMPTS } from '../../../src/services/sync/backoff.js';
+import { phoneOf } from './support.js';
+
+let server;
+before(async () => (server = await startTestServer()));
+after(() => server.stop());
+
+async function scene() {
+  const { client, pro, link } = await coachedClient(server);
+  const phone = phoneOf(client, link);
+  const arrived = async () =>
+    (await ok(pro.get(`/messages?linkId=${link.id}`))).messages
+      .reverse()
+      .map(({ text, kind }) => text ?? kind);
+  return { client, link, phone, app: await phone.launch(), arrived };
+}
+
+const reaches = (app, states) => eventually(() => app.states().join() === states.join());
+
+test('messages written offline outlive the app, and arrive once and in order, media first', async () => {
+  const { phone, app, arrived } = await scene();
+  phone.network.fail('offline');
+  await Promise.all([app.text('One'), app.photo(samplePng()), app.text('Three')]);
+  await phone.clock.advance(3_600_000);
+  assert.deepEqual(app.states(), ['sending', 'sending', 'sending']);
+  app.close();
+
+  phone.network.heal();
+  phone.network.requests.length = 0;
+  await (await phone.launch()).lane.wake();
+  assert.deepEqual(await arrived(), ['One', 'photo', 'Three']);
+  const writes = phone.network.requests.filter(({ method }) => method !== 'GET');
+  assert.deepEqual(
+    writes.map(({ method }) => method),
+    ['PUT', 'POST', 'PUT', 'PUT'],
+  );
+  assert.deepEqual([phone.unsentKeys(), phone.files.unsent.size], [[], 0]);
+});
+
+test('signal that returns unannounced is found by the lane itself', async () => {
+  const { phone, app, arrived } = await scene();
+  phone.network.fail('offline');
+  await app.text('Waiting');
+  await phone.clock.advance(60_000);
+  phone.network.heal();
+  await phone.clock.advance(10_000);
+  await reaches(app, []);
+  assert.deepEqual(await arrived(), ['Waiting']);
+});
+
+test('lost answers double neither a message nor its file', async () => {
+  const { link, phone, app, arrived } = await scene();
+  phone.network.fail('lostAnswer', { times: 2 });
+  await app.photo(samplePng());
+  await reaches(app, ['failed']);
+  phone.network.heal();
+  phone.network.fail('lostAnswer', { times: 1, when: ({ method }) => method === 'PUT' });
+  await app.lane.retry(app.lane.entries()[0].id);
+  assert.deepEqual(app.states(), ['sending']);
+  app.close();
+
+  await (await phone.launch()).lane.wake();
+  assert.deepEqual(await arrived(), ['photo']);
+  assert.equal(await server.db.collection('media.files').countDocuments({ 'metadata.linkId': link.id }), 1);
+});
+
+for (const fault of [500, 429, 'timeout', 'loginPage', 'proxy401']) {
+  test(`a message that meets ${fault} fails after five tries, and goes on the next wake`, async () => {
+    const { phone, app, arrived } = await scene();
+    phone.network.fail(fault);
+    await app.text('Hello');
+    await phone.clock.advance(600_000);
+    assert.deepEqual([app.states(), phone.network.requests.length], [['failed'], MAX_ATTEMPTS]);
+    assert.deepEqual(app.signOuts, []);
+    phone.network.heal();
+    await app.lane.wake();
+    assert.deepEqual([app.states(), await arrived()], [[], ['Hello']]);
+  });
+}
+
+test('a refused upload shows its reason, blocks nothing, and can be discarded', async () => {
+  const { phone, app, arrived } = await scene();
+  await app.photo(samplePng({ width: 5000 }));
+  await app.text('After it');
+  await reaches(app, ['failed']);
+  const [{ id, reason }] = app.lane.entries();
+  assert.match(reason, /1600 px/);
+  assert.deepEqual(await arrived(), ['After it']);
+  await app.lane.discard(id);
+  assert.deepEqual([phone.unsentKeys(), phone.files.unsent.size], [[], 0]);
+});
+
+test('waiting and failed messages of an ended link become undeliverable, as does one without its file', async () => {
+  const { client, phone, app } = await scene();
+  phone.network.fail(500, { url: '/media' });
+  await app.photo(samplePng());
+  await app.photo(samplePng());
+  await reaches(app, ['failed', 'failed']);
+  phone.network.fail('offline');
+  await app.text('Too late');
+  phone.files.unsent.delete(app.lane.entries()[0].id);
+  await ok(client.delete('/link'));
+  phone.network.heal();
+  app.events.emit('account:changed');
+  await reaches(app, ['undeliverable', 'undeliverable', 'undeliverable']);
+  assert.deepEqual(
+    app.lane.entries().map(({ reason }) => /file|link/.exec(reason)[0]),
+    ['file', 'link', 'link'],
+  );
+});
+
+test('a message that cannot be stored is refused, and leaves no file', async () => {
+  const { phone, app } = await scene();
+  phone.backend.capacity = 0;
+  await assert.rejects(app.photo(samplePng()), /could not be saved/);
+  assert.deepEqual([app.states(), phone.files.unsent.size, phone.network.requests], [[], 0, []]);
+});
+
+test('a 401 signs out once, and the messages stay for that account', async () => {
+  const { client, phone, app } = await scene();
+  await ok(client.post('/auth/signout'));
+  await app.text('One');
+  await app.text('Two');
+  await app.lane.wake();
+  assert.deepEqual([app.signOuts, phone.unsentKeys().length], [['unauthorized'], 2]);
+});
+
+test('two tabs send a message once, and neither is left with it', async () => {
+  const { phone, app, arrived } = await scene();
+  phone.network.fail(500, { url: '/media' });
+  await app.photo(samplePng());
+  await reaches(app, ['failed']);
+  phone.network.heal();
+  await (await phone.launch()).lane.wake();
+  await app.lane.retry(app.lane.entries()[0].id);
+  assert.deepEqual([app.states(), await arrived()], [[], ['photo']]);
+});

@@ -1,0 +1,239 @@
+import { randomUUID } from 'node:crypto';
+import { samplePlan } from '@coachplan/domain/samples';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Audio from 'expo-audio';
+import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { AppState, Linking, Platform } from 'react-native';
+import { endSession } from '../../src/services/session.js';
+import { createFakeApi } from '../fakes/fakeApi.js';
+import { answerWith, bringForward, killApp, launchApp, letTimePass } from '../support/launchApp.js';
+
+jest.mock('expo-image', () => ({ Image: 'Image' }));
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('expo-audio', () => ({
+  ...jest.requireActual('expo-audio/src/RecordingConstants'),
+  getRecordingPermissionsAsync: jest.fn(),
+  requestRecordingPermissionsAsync: jest.fn(),
+  setAudioModeAsync: jest.fn(),
+  useAudioRecorder: jest.fn(),
+}));
+
+const PERMISSIONS = [
+  ImagePicker.requestCameraPermissionsAsync,
+  ImagePicker.requestMediaLibraryPermissionsAsync,
+  Audio.getRecordingPermissionsAsync,
+  Audio.requestRecordingPermissionsAsync,
+];
+
+function temporaryFile(size) {
+  const file = new File(Paths.cache, randomUUID());
+  file.create();
+  file.write(new Uint8Array(size));
+  return file.uri;
+}
+
+/** A resizer whose JPEGs are too large until their quality is 0.6. */
+function resizerFor(original) {
+  let size = original;
+  const saveAsync = async ({ compress }) => ({ uri: temporaryFile(compress > 0.6 ? 2_000_001 : 2_000_000) });
+  return {
+    resize({ width, height }) {
+      const scale = width ? width / size.width : height / size.height;
+      size = { width: size.width * scale, height: size.height * scale };
+    },
+    renderAsync: async () => ({ ...size, saveAsync, release() {} }),
+    release() {},
+    size: () => size,
+  };
+}
+
+let recorder;
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  AppState.currentState = 'active';
+  recorder = {
+    prepareToRecordAsync: jest.fn(async () => (recorder.uri = temporaryFile(100))),
+    record: jest.fn(),
+    stop: jest.fn(),
+  };
+  Audio.useAudioRecorder.mockImplementation(() => recorder);
+  jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  // Node's FormData would turn a phone's { uri, name, type } into text.
+  jest.spyOn(FormData.prototype, 'append').mockImplementation(function (name, value) {
+    this.parts = { ...this.parts, [name]: value };
+  });
+});
+
+const button = (name) => screen.findByRole('button', { name });
+
+async function press(name) {
+  fireEvent.press(await button(name));
+  await letTimePass();
+}
+
+async function openTab(api, client) {
+  await launchApp(api, client);
+  fireEvent.press(await screen.findByRole('tab', { name: 'Messages' }));
+  await button('Take a photo');
+}
+
+async function openMessages({ granted }) {
+  for (const ask of PERMISSIONS) ask.mockResolvedValue({ granted });
+  const api = createFakeApi({ now: () => Date.now() });
+  const client = api.addLinkedClient(samplePlan(randomUUID));
+  const sent = [];
+  const uploads = [];
+  const server = { refusesUploads: false };
+  answerWith(api, '/push-token', '', 204);
+  answerWith(api, '/messages', () => ({ messages: sent.toReversed(), more: false, unread: 0 }));
+  api.fail(503, { url: '/media', when: () => server.refusesUploads });
+  answerWith(api, '/media', ({ data: { parts } }) => {
+    uploads.push({ ...parts.file, size: new File(parts.file.uri).size });
+    return { mediaKey: randomUUID() };
+  });
+  const store = async (_, { url, data }) => {
+    const stamps = { number: sent.length + 1, createdAt: new Date().toISOString(), readAt: null };
+    sent.push({ ...data, ...stamps, id: url.split('/').at(-1), senderId: client.user.id });
+    return { status: 200, data: { message: sent.at(-1) } };
+  };
+  api.fail(store, { when: ({ method, url }) => method === 'PUT' && url.startsWith('/messages/') });
+  await openTab(api, client);
+  await screen.findByText('No messages yet');
+  return { api, client, server, sent, uploads };
+}
+
+async function holdFor(ms) {
+  fireEvent(await button('Record a voice note'), 'pressIn');
+  await letTimePass(ms);
+}
+
+async function letGo() {
+  fireEvent(await button('Send voice note'), 'pressOut');
+  await letTimePass();
+}
+
+test.each([
+  ['check 9: a denied microphone', /needs the microphone/, () => holdFor(2000)],
+  ['a denied camera', /needs the camera/, () => press('Take a photo')],
+  ['a denied library', /needs your photo library/, () => press('Choose a photo')],
+])('%s is explained and leads to settings, and text still works', async (_, why, attempt) => {
+  const { sent } = await openMessages({ granted: false });
+  await attempt();
+  expect(screen.getByText(why)).toBeOnTheScreen();
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  const { launchCameraAsync, launchImageLibraryAsync } = ImagePicker;
+  for (const use of [recorder.record, launchCameraAsync, launchImageLibraryAsync]) {
+    expect(use).not.toHaveBeenCalled();
+  }
+
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Hello');
+  await press('Send');
+  expect(await screen.findByText('Sent')).toBeOnTheScreen();
+  expect(sent).toMatchObject([{ kind: 'text', text: 'Hello' }]);
+});
+
+test.each([
+  ['check 8: a photo from the camera', 'Take a photo', ImagePicker.launchCameraAsync],
+  ['a photo from the library', 'Choose a photo', ImagePicker.launchImageLibraryAsync],
+])('%s is brought within both limits and sent', async (_, name, launch) => {
+  const { sent, uploads } = await openMessages({ granted: true });
+  // The picker gives the size before the photo is turned upright.
+  const asset = { uri: temporaryFile(100), width: 4000, height: 3000 };
+  const resizer = resizerFor({ width: 3000, height: 4000 });
+  launch.mockResolvedValue({ canceled: false, assets: [asset] });
+  ImageManipulator.manipulate.mockReturnValue(resizer);
+  await press(name);
+  expect(await screen.findByText('Sent')).toBeOnTheScreen();
+  expect(resizer.size()).toEqual({ width: expect.closeTo(1200), height: expect.closeTo(1600) });
+  expect(uploads).toMatchObject([{ type: 'image/jpeg', size: 2_000_000 }]);
+  expect(sent).toMatchObject([{ kind: 'photo' }]);
+  expect(new File(asset.uri).exists).toBe(false);
+});
+
+test('a held voice note is recorded as AAC, and sent on release', async () => {
+  const { sent, uploads } = await openMessages({ granted: true });
+  await holdFor(4000);
+  await letGo();
+  expect(await button('Play voice note, 0:04')).toBeOnTheScreen();
+  expect(Audio.setAudioModeAsync).toHaveBeenCalledWith({ playsInSilentMode: true, allowsRecording: true });
+  expect(recorder.prepareToRecordAsync.mock.calls[0][0]).toMatchObject({
+    android: { outputFormat: 'mpeg4', audioEncoder: 'aac' },
+    ios: { outputFormat: 'aac ' },
+  });
+  expect(uploads).toMatchObject([{ type: 'audio/mp4', name: expect.stringMatching(/\.m4a$/) }]);
+  expect(sent).toMatchObject([{ kind: 'voice', durationSec: 4 }]);
+});
+
+test('recording stops at three minutes, and waits to be sent', async () => {
+  const { sent } = await openMessages({ granted: true });
+  await holdFor(179_000);
+  expect(recorder.stop).not.toHaveBeenCalled();
+  await letTimePass(30_000);
+  expect([recorder.stop.mock.calls.length, sent]).toEqual([1, []]);
+  await letGo();
+  expect(sent).toMatchObject([{ durationSec: 180 }]);
+});
+
+test("letting go to answer the system's question records nothing", async () => {
+  await openMessages({ granted: false });
+  let answer;
+  Audio.requestRecordingPermissionsAsync.mockReturnValue(new Promise((resolve) => (answer = resolve)));
+  await holdFor(1000);
+  await letGo();
+  answer({ granted: true });
+  expect(await button('Record a voice note')).toBeOnTheScreen();
+  expect(recorder.record).not.toHaveBeenCalled();
+});
+
+test("a screen reader's tap starts a note, and leaving the app stops the microphone without sending", async () => {
+  const { sent } = await openMessages({ granted: true });
+  await press('Record a voice note');
+  await letTimePass(2000);
+  AppState.currentState = 'background';
+  await bringForward();
+  expect([recorder.stop.mock.calls.length, sent]).toEqual([1, []]);
+  await press('Send voice note');
+  expect(sent).toMatchObject([{ kind: 'voice', durationSec: 2 }]);
+});
+
+test('a failed voice note outlives the app and a sign-out, and its files go with the account', async () => {
+  const { api, client, server, sent } = await openMessages({ granted: true });
+  const folders = () =>
+    [new Directory(Paths.document, 'unsent-media'), new Directory(Paths.cache, 'media')].map(
+      (parent) => new Directory(parent, client.user.id).exists,
+    );
+  server.refusesUploads = true;
+  await holdFor(1000);
+  await letGo();
+  expect(screen.getByText('Failed')).toBeOnTheScreen();
+  await act(() => endSession());
+  await killApp();
+
+  await openTab(api, client);
+  server.refusesUploads = false;
+  await press('Retry');
+  expect([sent.length, folders()]).toEqual([1, [true, true]]);
+  await act(() => endSession('account_deleted'));
+  expect(folders()).toEqual([false, false]);
+});
+
+test('the push token is sent once, with the platform', async () => {
+  const { api } = await openMessages({ granted: true });
+  await bringForward();
+  expect(api.requests.filter(({ url }) => url === '/push-token')).toMatchObject([
+    { method: 'put', data: { token: expect.any(String), platform: Platform.OS } },
+  ]);
+});

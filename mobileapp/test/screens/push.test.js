@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+import { samplePlan } from '@coachplan/domain/samples';
+import { act, screen } from '@testing-library/react-native';
+import { createFakeApi } from '../fakes/fakeApi.js';
+import { createFakeSocket } from '../fakes/fakeSocket.js';
+import { createLocalPush } from '../fakes/localPush.js';
+import { launchApp, letTimePass } from '../support/launchApp.js';
+
+const mockPush = createLocalPush();
+jest.mock('../../src/services/push.js', () => ({ createPushService: () => mockPush }));
+
+test.each([
+  [{ kind: 'plan' }, 'A new plan has arrived'],
+  [{ kind: 'message', linkId: randomUUID(), senderName: 'Sam' }, 'New message from Sam'],
+])('a push of %j refetches the plan and shows its notice', async (push, notice) => {
+  const api = createFakeApi({ now: () => Date.now() });
+  const client = api.addLinkedClient(samplePlan(randomUUID));
+  // This socket hears nothing, so only the push can bring the plan.
+  await launchApp({ ...api, socket: createFakeSocket }, client);
+  await screen.findByText('Training midday');
+
+  const dayTypes = client.plan.dayTypes.map((dayType) => ({ ...dayType, label: 'Renamed' }));
+  api.publish(client.user.id, { ...client.plan, dayTypes });
+  await letTimePass(5000);
+  expect(screen.queryByText('Renamed')).toBeNull();
+
+  act(() => mockPush.fire(push));
+  expect(await screen.findByText(notice)).toBeOnTheScreen();
+  expect(await screen.findByText('Renamed')).toBeOnTheScreen();
+});
