@@ -15,6 +15,11 @@ jest.mock('@react-native-community/netinfo', () => ({
     return () => mockDevice.netListeners.delete(listener);
   },
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async (key) => mockDevice.keychain.get(key) ?? null,
   setItemAsync: async (key, value) => void mockDevice.keychain.set(key, value),
