@@ -47,8 +47,8 @@ export function useSyncProblems(most) {
       isRefused: problem.state === 'refused',
       ...problemWording(problem, namesOf(problem.record), today),
     })),
-    retry: (opId) => sync.retry(opId).catch(toast.fail),
-    retryAll: () => sync.retry(problems.map(({ opId }) => opId)).catch(toast.fail),
+    retry: sync.retry,
+    retryAll: () => sync.retry(problems.map(({ opId }) => opId)),
     discard: (opId) => sync.discard(opId).catch(toast.fail),
   };
 }

@@ -1,6 +1,6 @@
 import { recordKey, winningRecord } from '@coachplan/domain';
 import { createQueue } from '../tasks.js';
-import { groupByShelf, LOGS_PREFIX, logsShelf, SHELF_PREFIX } from './shelves.js';
+import { groupByShelf, LOGS_PREFIX, logsShelf, SHELF_PREFIX, shelfOf } from './shelves.js';
 
 // A stored shelf is { records, partial?, stampFloor? }. A partial one was emptied to make room, or was
 // damaged, and must be fetched again. `stampFloor` is the greatest stamp that it used to hold.
@@ -16,6 +16,10 @@ export function mergeInto(byKey, records) {
   }
   return changed;
 }
+
+/** Removes that very record from a Map by key, and says whether it was there. */
+export const dropFrom = (byKey, record) =>
+  byKey.get(recordKey(record))?.opId === record.opId && byKey.delete(recordKey(record));
 
 export const greatestStamp = (stamps) => stamps.reduce((a, b) => (b > a ? b : a), '');
 
@@ -127,21 +131,13 @@ export function createConfirmed({ storage, lock, withRoom, onChange, onUnreadabl
         return [...byKey.values()];
       }),
 
-    /** Drops records that turn out not to be on the server. */
-    forget: (shelf, records) =>
+    /** Drops a record that turns out not to be on the server, if it is held. */
+    forget: (record) =>
       alone(async () => {
-        const drop = ({ byKey }) => {
-          for (const record of records) {
-            const key = recordKey(record);
-            if (winningRecord(record, byKey.get(key)) === record) byKey.delete(key);
-          }
-        };
+        const shelf = shelfOf(record);
         const stored = await read(shelf);
-        drop(stored);
-        await save(shelf, stored);
-        if (!loaded.has(shelf)) return;
-        drop(loaded.get(shelf));
-        onChange([shelf]);
+        if (dropFrom(stored.byKey, record)) await save(shelf, stored);
+        if (loaded.has(shelf) && dropFrom(loaded.get(shelf).byKey, record)) onChange([shelf]);
       }),
 
     /** Empties the oldest month of logs before that of `date`. False when there is none left to empty. */

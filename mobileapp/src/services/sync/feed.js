@@ -69,9 +69,7 @@ export function createFeed({
     };
     for (const shelf of new Set([...(await confirmed.storedShelves()), ...confirmed.loadedShelves()])) {
       const lost = (await confirmed.recordsOn(shelf)).filter(isLost);
-      if (lost.length === 0) continue;
-      await outbox.add(lost.map(opOfRecord));
-      await confirmed.forget(shelf, lost);
+      if (lost.length > 0) await outbox.add(lost.map(opOfRecord));
     }
     await confirmed.merge([...byKey.values()]);
     await moveTo({ epoch, cursor, pulledOnce: true });

@@ -22,7 +22,7 @@ const writeError = (code, message) => Object.assign(new Error(message), { code }
  *   clock        { now, today, setTimeout, clearTimeout }
  *   onSignedOut  called once with the code of our own 401, after which this is closed
  *   lock         (task) => its result, with no other tab inside `lock` meanwhile
- * Only `write`, `remove`, `retry` and `discard` reject. The rest resolve to whether they finished, and
+ * Only `write`, `remove` and `discard` reject. The rest resolve to whether they finished, and
  * try again by themselves.
  */
 export function createSync({ storage, transport, clock, newId, onSignedOut, lock = (task) => task() }) {
@@ -74,15 +74,11 @@ export function createSync({ storage, transport, clock, newId, onSignedOut, lock
     );
 
   async function load() {
-    const parts = [
-      connection.open(),
-      feed.open(),
-      planCache.open(),
-      loadOutbox(),
-      confirmed.load([INTAKE_SHELF]),
-    ];
+    const parts = [connection.open(), feed.open(), planCache.open(), loadOutbox()];
     const results = await Promise.all(parts.map(read));
-    results.push(await read(history.want(weekOf(clock.today()))));
+    // After the outbox, since another tab may be moving a write from there to a shelf.
+    const shelves = [confirmed.load([INTAKE_SHELF]), history.want(weekOf(clock.today()))];
+    results.push(...(await Promise.all(shelves.map(read))));
     onChange();
     return results.every(Boolean);
   }
@@ -157,10 +153,16 @@ export function createSync({ storage, transport, clock, newId, onSignedOut, lock
 
     /** Takes one op id, or a list. */
     async retry(opIds) {
-      await outbox.update(entriesWith(opIds), () => ({ state: 'waiting', attempts: 0, message: undefined }));
+      const afresh = () => ({ state: 'waiting', attempts: 0, message: undefined });
+      // The ops are stored already, so they can go even if their new state can't be.
+      await scheduler.attempt(() => outbox.update(entriesWith(opIds), afresh));
       return scheduler.flush();
     },
-    discard: (opId) => outbox.remove(entriesWith(opId)),
+    async discard(opId) {
+      const entry = outbox.find(opId);
+      if (entry?.state === 'refused') await confirmed.forget(entry.record);
+      await outbox.remove(entriesWith(opId));
+    },
 
     /** The client has read the report. This also lets go of any unsent write that is beyond reading. */
     async dismissStoreError() {

@@ -15,6 +15,7 @@ export function createPlanCache({ storage, connection, withRoom, onChange, onUnr
   let isIndexStored = true;
   let mustAskInFull = false;
   const fetching = new Map();
+  const lost = new Set();
 
   const hold = (found) => (plans = new Map([...plans, ...found.map((plan) => [plan.version, plan])]));
   const store = (plan) => withRoom(() => storage.set(VERSION_PREFIX + plan.version, plan));
@@ -31,7 +32,7 @@ export function createPlanCache({ storage, connection, withRoom, onChange, onUnr
     const request = { method: 'GET', url: `/plan/versions/${version}` };
     const outcome = await connection.ask(request, (data) => isPlan(data?.plan));
     // A version that a restore lost will never come.
-    if (outcome.kind === 'refused') return;
+    if (outcome.kind === 'refused') return void lost.add(version);
     if (outcome.kind !== 'ok') throw new Interrupted(outcome);
     hold([outcome.data.plan]);
     onChange();
@@ -95,7 +96,7 @@ export function createPlanCache({ storage, connection, withRoom, onChange, onUnr
     },
     loadStored,
     async fetchMissing(versions) {
-      for (const version of versions) if (!plans.has(version)) await fetchOnce(version);
+      for (const version of versions) if (!plans.has(version) && !lost.has(version)) await fetchOnce(version);
     },
     keepOnly,
   };

@@ -1,5 +1,5 @@
 import { recordsByDate } from '@coachplan/domain';
-import { mergeInto } from './confirmed.js';
+import { dropFrom, mergeInto } from './confirmed.js';
 import { BODY_PREFIX, INTAKE_SHELF, logsShelf } from './shelves.js';
 
 const NONE = Object.freeze([]);
@@ -25,8 +25,10 @@ export function createView({ confirmed, outbox, planCache, status }) {
   function viewOfShelf(shelf, entries) {
     const held = confirmed.shelf(shelf);
     const byKey = new Map(held?.byKey);
-    const unsent = entries.filter((entry) => entry.shelf === shelf).map((entry) => entry.record);
-    mergeInto(byKey, unsent);
+    const unsent = entries.filter((entry) => entry.shelf === shelf);
+    // A record that was confirmed once can be refused when it is sent again after a restore.
+    for (const entry of unsent) if (!isShown(entry)) dropFrom(byKey, entry.record);
+    for (const entry of unsent) if (isShown(entry)) mergeInto(byKey, [entry.record]);
     const records = [...byKey.keys()].sort().map((key) => byKey.get(key));
     const previous = shelves.get(shelf);
     const byDate = recordsByDate(records);
@@ -59,7 +61,7 @@ export function createView({ confirmed, outbox, planCache, status }) {
   function build() {
     const entries = outbox.entries();
     const shown = entries.filter(isShown);
-    refreshShelves(shown);
+    refreshShelves(entries);
 
     const { index, plans } = planCache.state();
     if (planReaders.plans !== plans) planReaders = { plans, planOf: (version) => plans.get(version) };

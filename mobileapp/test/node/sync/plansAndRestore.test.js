@@ -113,4 +113,7 @@ test('a tick on a version that a restore lost is listed as refused, by name', as
   const { problems, recordsOn, planOf } = a.shows();
   assert.deepEqual([a.shows().plan, recordsOn(TODAY), problems[0].state], [plan, [], 'refused']);
   assert.deepEqual(planOf(lost.version), lost);
+  await a.sync.discard(problems[0].opId);
+  await a.launch();
+  assert.deepEqual([a.shows().recordsOn(TODAY), a.shows().problems], [[], []]);
 });

@@ -16,7 +16,7 @@ const FAULTS = {
     file: 'sync/feed.js',
     from: 'await confirmed.merge(page.records);',
     to: `for (const shelf of groupByShelf(page.records).keys()) {
-      await confirmed.forget(shelf, await confirmed.recordsOn(shelf));
+      for (const record of await confirmed.recordsOn(shelf)) await confirmed.forget(record);
     }
     await confirmed.merge(page.records);`,
     caughtAs: 'flickered back',
@@ -78,9 +78,9 @@ const FAULTS = {
   },
   'keeping quiet about records that a restore lost': {
     file: 'sync/feed.js',
-    from: 'await outbox.add(lost.map(opOfRecord));',
-    to: '',
-    caughtAs: 'flickered back',
+    from: 'lost.length > 0',
+    to: 'false',
+    caughtAs: 'lost',
   },
 };
 
