@@ -17,8 +17,7 @@ function checkNodeVersion() {
 }
 
 /** npm writes its record of what is installed last, so an install that was cut short doesn't count. */
-function isInstalled() {
-  const wanted = (readJson('package-lock.json') ?? readJson('npm-shrinkwrap.json')).packages;
+function isInstalled({ packages: wanted }) {
   const installed = readJson('node_modules/.package-lock.json')?.packages ?? {};
   return Object.entries(wanted).every(
     ([place, { version, optional, devOptional }]) =>
@@ -30,8 +29,9 @@ function isInstalled() {
 /** Installs the locked dependencies unless they are there. Import what needs them only after this. */
 export async function ensureInstalled() {
   checkNodeVersion();
-  if (isInstalled()) return;
+  const lockfile = readJson('package-lock.json') ?? readJson('npm-shrinkwrap.json');
+  if (lockfile && isInstalled(lockfile)) return;
   // The web build needs the development packages, whatever NODE_ENV says.
-  const args = ['ci', '--include=dev', '--no-audit', '--no-fund', '--loglevel=error'];
+  const args = [lockfile ? 'ci' : 'install', '--include=dev', '--no-audit', '--no-fund', '--loglevel=error'];
   await runStep('Installing dependencies (a minute or two)', 'npm', args);
 }

@@ -9,6 +9,9 @@ const SocketEvent = defineModel('socketevents', { createdAt: Date }, [
 // Events are hints, and the app catches up by itself, so they don't wait for the disk.
 const HINT = { writeConcern: { w: 1 }, timeoutMS: 2500 };
 
+// MongoDB's codes for a change stream that can't go on from its last place.
+const PLACE_LOST_CODES = new Set([260, 280, 286]);
+
 /**
  * The collection as the Socket.IO adapter sees it. Events are written in order, so that "leave this
  * room" can't fall behind the room's next event. Other processes read them from the change stream,
@@ -21,9 +24,15 @@ export function eventChannel() {
     await collection.deleteMany({ _id: { $in: events.map(({ _id }) => _id) } }, HINT);
   });
   let lastWrite = Promise.resolve();
+  let resumeAfter;
 
   return {
-    watch: (pipeline, options) => collection.watch(pipeline, options),
+    // The adapter forgets its place when the database restarts, and would miss what was sent meanwhile.
+    watch: (pipeline) =>
+      collection
+        .watch(pipeline, { resumeAfter })
+        .on('resumeTokenChanged', (token) => (resumeAfter = token))
+        .on('error', ({ code }) => PLACE_LOST_CODES.has(code) && (resumeAfter = undefined)),
     // The adapter holds back local delivery until this resolves, so it doesn't wait for the write.
     async insertOne(event) {
       const insertedId = new mongoose.mongo.ObjectId();

@@ -1,30 +1,16 @@
 import assert from 'node:assert/strict';
-import { randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import { test } from 'node:test';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { addDays } from '@coachplan/domain';
 import mongoose from 'mongoose';
 import { readBackupFile, writeBackupFile } from '../../cli/backupFile.js';
-import { startLocalMongod } from '../../src/config/localMongod.js';
+import { samplePng, sendPhoto } from '../support/chat.js';
 import { eventually, listenAs, ok, outcome, sendOps, signUpClient, tickOp } from '../support/index.js';
 import { installation, untilGone, via } from '../support/processes.js';
 
-const { BSON, GridFSBucket, MongoClient } = mongoose.mongo;
-
-async function withDb({ dataDir }, work) {
-  const mongod = await startLocalMongod({ dataDir, mongodBin: process.env.MONGOD_BIN });
-  const client = new MongoClient(mongod.uri);
-  try {
-    return await work(client.db());
-  } finally {
-    await client.close();
-    await mongod.stop();
-  }
-}
+const { BSON } = mongoose.mongo;
 
 async function succeeds(command) {
   const { code, stdout, stderr } = await command;
@@ -95,12 +81,11 @@ test('a backup taken under write load is of one instant', async (t) => {
 
 test('a backup moves everything to a running server on another machine: data, files, indexes, sign-ins', async (t) => {
   const [old, fresh] = [installation(t), installation(t)];
-  const { client, plan } = await old.coachedClient(await old.start());
+  const { client, link, plan } = await old.coachedClient(await old.start());
   const tick = tickOp(plan, plan.dayTypes[0].meals[0], '2025-01-06');
   await sendOps(client, [tick]);
-  const bytes = randomBytes(3_000_000);
-  const bucket = (db) => new GridFSBucket(db, { bucketName: 'sample' });
-  await withDb(old, (db) => pipeline(Readable.from([bytes]), bucket(db).openUploadStream('file')));
+  const bytes = samplePng({ size: 1_900_000 });
+  const { mediaKey } = await sendPhoto(client, link.id, bytes);
   const file = path.join(old.dataDir, 'move.backup');
   await succeeds(old.operator('backup', file));
 
@@ -114,8 +99,7 @@ test('a backup moves everything to a running server on another machine: data, fi
   assert.deepEqual(await ticksOf(moved), [tick.id]);
   const again = { email: client.email, password: client.password };
   assert.equal(await outcome(server.api.post('/auth/signup', again)), '409 email_taken');
-  const stored = await withDb(fresh, (db) => bucket(db).openDownloadStreamByName('file').toArray());
-  assert.ok(Buffer.concat(stored).equals(bytes));
+  assert.ok(bytes.equals(await ok(moved.get(`/media/${mediaKey}`))));
 
   assert.equal(await outcome(local.get('/account')), '401 unauthorized');
   await eventually(() => socket.disconnected);
@@ -166,7 +150,7 @@ test('a restore does not bring back an account that was deleted after the backup
 
   await succeeds(site.operator('restore', file));
   assert.equal(await outcome(client.get('/account')), '401 account_deleted');
-  assert.equal(await withDb(site, (db) => db.collection('plans').countDocuments()), 0);
+  assert.equal(await site.withDb((db) => db.collection('plans').countDocuments()), 0);
 });
 
 test('a restore that is killed leaves the server refusing requests, and can be run again', async (t) => {

@@ -11,6 +11,7 @@ import {
   signInAgain,
   tickOp,
 } from '../support/index.js';
+import { samplePng, sendPhoto } from '../support/chat.js';
 import { installation, untilHealthy, via } from '../support/processes.js';
 
 test('two server processes on one MONGO_URI act as one', async (t) => {
@@ -21,7 +22,7 @@ test('two server processes on one MONGO_URI act as one', async (t) => {
   mongod = await startMongod();
   const site = installation(t, { MONGO_URI: mongod.uri });
   const [one, two] = await Promise.all([site.start(), site.start()]);
-  const { client, pro, plan } = await site.coachedClient(one);
+  const { client, pro, link, plan } = await site.coachedClient(one);
 
   await t.test('a socket on one hears what happens on the other', async (t) => {
     const phone = await listenAs(t, via(two, client));
@@ -31,6 +32,14 @@ test('two server processes on one MONGO_URI act as one', async (t) => {
 
     await sendOps(via(two, client), [tickOp(plan, plan.dayTypes[0].meals[0], '2025-01-06')]);
     assert.equal((await desk.next('logs:changed')).clientId, client.id);
+  });
+
+  await t.test('a photo sent through one is announced and served by the other', async (t) => {
+    const desk = await listenAs(t, via(two, pro));
+    const bytes = samplePng({ size: 600_000 });
+    const { mediaKey } = await sendPhoto(via(one, client), link.id, bytes);
+    await desk.next('message:new');
+    assert.ok(bytes.equals(await ok(via(two, pro).get(`/media/${mediaKey}`))));
   });
 
   await t.test('a sign-out on one ends the token and its socket on the other', async (t) => {

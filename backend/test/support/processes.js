@@ -4,6 +4,8 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import mongoose from 'mongoose';
+import { startLocalMongod } from '../../src/config/localMongod.js';
 import { projectRoot } from '../../src/config/paths.js';
 import { SETTING_NAMES } from '../../src/config/settings.js';
 import { fetchClient } from './fetchClient.js';
@@ -86,8 +88,21 @@ export function installation(t, sharedEnv = {}) {
     return { client, pro, link: await link(client, pro), plan: await publish(pro, client) };
   }
 
+  /** Runs `work(db)` on the folder's database, whether or not a server has it open. */
+  async function withDb(work) {
+    const mongod = await startLocalMongod({ dataDir, mongodBin: process.env.MONGOD_BIN });
+    const client = new mongoose.mongo.MongoClient(mongod.uri);
+    try {
+      return await work(client.db());
+    } finally {
+      await client.close();
+      await mongod.stop();
+    }
+  }
+
   return {
     dataDir,
+    withDb,
     run,
     start,
     operator,
