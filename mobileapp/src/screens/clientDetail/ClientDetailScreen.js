@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { EmptyState, QueryFallback } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
@@ -41,6 +41,11 @@ function ClientPage({ query }) {
   const { client } = query.data;
   const [tab, setTab] = useState(firstTab(client));
   const { Content, ownList } = TABS[tab];
+  const scroller = useRef(null);
+  const openTab = (name) => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+    setTab(name);
+  };
   const header = (
     <>
       <ClientBar client={client} />
@@ -49,7 +54,7 @@ function ClientPage({ query }) {
         names={Object.keys(TABS)}
         active={tab}
         unread={{ Messages: client.unread }}
-        onChange={setTab}
+        onChange={openTab}
       />
       <StaleNotice query={query} />
     </>
@@ -62,7 +67,7 @@ function ClientPage({ query }) {
     />
   );
   return (
-    <Screen wide scroll={!ownList} header={header} footer={ownList ? null : planButton}>
+    <Screen wide scrollRef={scroller} scroll={!ownList} header={header} footer={ownList ? null : planButton}>
       <Content detail={query.data} />
     </Screen>
   );

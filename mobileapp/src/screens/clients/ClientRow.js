@@ -25,7 +25,7 @@ function activityText(client, now) {
 
 function WeekShare({ percent }) {
   return (
-    <View style={styles.share}>
+    <View role="img" aria-label={`${percent}% of meals done in 7 days`} style={styles.share}>
       <Text variant="cardTitle" color={percent >= ON_TRACK_PERCENT ? palette.success : palette.warning}>
         {percent}%
       </Text>
@@ -39,18 +39,8 @@ export const ClientRow = memo(function ClientRow({ client }) {
   const activity = activityText(client, useNow());
   const needsPlan = client.planVersion === null;
   const percent = percentDone(client.week);
-  const spoken = [
-    client.displayName,
-    activity,
-    client.unread > 0 && `${client.unread} unread`,
-    needsPlan && 'Needs plan',
-    percent !== null && `${percent}% of meals done in 7 days`,
-  ];
   return (
-    <Touchable
-      aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
-    >
+    <Touchable onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}>
       <Card style={styles.card}>
         <Initials name={client.displayName} />
         <View style={styles.words}>
@@ -60,7 +50,7 @@ export const ClientRow = memo(function ClientRow({ client }) {
           <Text variant="caption">{activity}</Text>
         </View>
         {client.unread > 0 ? (
-          <Badge size={22} style={styles.unread}>
+          <Badge role="img" aria-label={`${client.unread} unread`} size={22} style={styles.unread}>
             {client.unread}
           </Badge>
         ) : null}

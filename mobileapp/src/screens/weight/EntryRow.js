@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { amountText, measurementsText } from '../../constants/bodyWording.js';
-import { longDate, shortDate } from '../../constants/dateWording.js';
+import { shortDate } from '../../constants/dateWording.js';
 import { palette } from '../../constants/theme.js';
 import { useLingering } from '../../hooks/useLingering.js';
 import { useSyncState } from '../../hooks/useSync.js';
@@ -17,10 +17,7 @@ export const EntryRow = memo(function EntryRow({ entry, today, onEdit }) {
   const weight = `${amountText(entry.weightKg)} kg`;
   const details = [measurementsText(entry), entry.note, waiting && 'Waiting to sync'].filter(Boolean);
   return (
-    <Touchable
-      aria-label={[longDate(entry.date, today), weight, ...details].join(', ')}
-      onPress={() => onEdit(entry)}
-    >
+    <Touchable onPress={() => onEdit(entry)}>
       <Card style={styles.card}>
         <View style={styles.words}>
           <Text variant="strong">{shortDate(entry.date, today)}</Text>
