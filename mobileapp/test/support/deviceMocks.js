@@ -15,11 +15,6 @@ jest.mock('@react-native-community/netinfo', () => ({
     return () => mockDevice.netListeners.delete(listener);
   },
 }));
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async (key) => mockDevice.keychain.get(key) ?? null,
   setItemAsync: async (key, value) => void mockDevice.keychain.set(key, value),
@@ -45,6 +40,12 @@ jest.mock('expo-constants', () => {
     },
   };
 });
+// Android's native dialogs. The library's own JavaScript still runs.
+for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}`, () => ({
+    open: jest.fn(),
+  }));
+}
 // The real one redraws when its font has loaded, outside any test's control.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 

@@ -57,7 +57,7 @@ export async function killApp() {
 export async function setOnline(isConnected) {
   if (isConnected) device.api.heal();
   else device.api.fail('offline');
-  act(() => device.netListeners.forEach((listener) => listener({ isConnected })));
+  await act(async () => device.netListeners.forEach((listener) => listener({ isConnected })));
   await letTimePass();
 }
 

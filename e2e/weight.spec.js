@@ -1,0 +1,190 @@
+import { daysAgo } from './support/history.js';
+import {
+  coachedClient,
+  expect,
+  makeOp,
+  offlineReady,
+  ok,
+  sendOps,
+  signUpClient,
+  test,
+} from './support/index.js';
+import { heading, press } from './support/today.js';
+
+const WEIGHT = { path: '/app/weight' };
+
+const rows = (page) => page.getByRole('button', { name: /\d kg/ });
+const dots = (page) => page.getByTestId('trend-chart').locator('circle');
+const weightField = (page) => page.getByLabel('Weight (kg)');
+const dateField = (page) => page.getByLabel('Date', { exact: true });
+
+async function stored(client) {
+  const { records } = await ok(client.get('/logs/changes'));
+  const live = records.filter(({ deleted }) => !deleted);
+  return Object.fromEntries(live.map(({ payload }) => [payload.date, payload.weightKg]));
+}
+
+async function add(page, weight, date) {
+  await press(page, 'Add');
+  if (date) await dateField(page).fill(date);
+  await weightField(page).fill(weight);
+  await press(page, 'Save');
+}
+
+/** A linked client with entries of [days ago, weight, measurements]. */
+async function weighedClient(server, entries) {
+  const { client } = await coachedClient(server);
+  const ops = entries.map(([days, weightKg, more]) =>
+    makeOp('bodyEntry', { date: daysAgo(days), weightKg, ...more }),
+  );
+  for (let from = 0; from < ops.length; from += 200) await sendOps(client, ops.slice(from, from + 200));
+  return client;
+}
+
+test('check 7: 10 kg is refused, and two dates draw two points', async ({ server, openApp }) => {
+  const { client } = await coachedClient(server);
+  const page = await openApp(client);
+  await page.getByRole('tab', { name: 'Weight' }).click();
+  await expect(heading(page, 'No entries, add your first weight')).toBeVisible();
+
+  await add(page, '10', daysAgo(1));
+  await expect(page.getByRole('alert')).toHaveText('Must be between 20 and 400 kg');
+  await weightField(page).fill('72.4');
+  await press(page, 'Save');
+  await expect(rows(page)).toHaveText([/72\.4 kg/]);
+  await expect(page.getByTestId('chart-frame')).toHaveCount(0);
+
+  await add(page, '71.9');
+  await expect(rows(page)).toHaveText([/71\.9 kg/, /72\.4 kg/]);
+  await expect(dots(page)).toHaveCount(2);
+  await expect(page.getByRole('group', { name: 'Change: −0.5 kg' })).toBeVisible();
+  await expect.poll(() => stored(client)).toEqual({ [daysAgo(1)]: 72.4, [daysAgo(0)]: 71.9 });
+});
+
+for (const locale of ['en-US', 'de-DE']) {
+  test(`a weight takes a comma or a point in ${locale}, but not both (case 6)`, async ({
+    server,
+    openApp,
+  }) => {
+    const { client } = await coachedClient(server);
+    const page = await openApp(client, { ...WEIGHT, locale });
+    await add(page, '72,4.1');
+    await expect(page.getByRole('alert')).toHaveText('Enter one number, like 72.4 or 72,4');
+    await weightField(page).fill(' 72,4 kg');
+    await press(page, 'Save');
+    await add(page, '72.4', daysAgo(1));
+    await expect.poll(() => stored(client)).toEqual({ [daysAgo(1)]: 72.4, [daysAgo(0)]: 72.4 });
+  });
+}
+
+test('a future or missing date and a measurement out of range each get their error', async ({
+  server,
+  openApp,
+}) => {
+  const { client } = await coachedClient(server);
+  const page = await openApp(client, WEIGHT);
+  await add(page, '70', daysAgo(-2));
+  await expect(page.getByRole('alert')).toHaveText('The date can’t be in the future');
+  await dateField(page).fill('');
+  await page.getByLabel('Arm (cm)').fill('19');
+  await press(page, 'Save');
+  await expect(page.getByRole('alert')).toHaveText(['Choose a date', 'Must be between 20 and 250 cm']);
+  expect(await stored(client)).toEqual({});
+});
+
+test('a date is replaced only after a prompt, also when an edit moves onto it', async ({
+  server,
+  openApp,
+}) => {
+  const client = await weighedClient(server, [
+    [0, 70],
+    [1, 71],
+  ]);
+  const page = await openApp(client, WEIGHT);
+  await expect(rows(page)).toHaveCount(2);
+  await add(page, '69');
+  await expect(page.getByText('That date already has 70 kg.')).toBeVisible();
+  await press(page, 'Cancel');
+  await expect(weightField(page)).toHaveValue('69');
+  await press(page, 'Save');
+  await press(page, 'Replace');
+  await expect(rows(page)).toHaveText([/69 kg/, /71 kg/]);
+
+  await rows(page).last().click();
+  await dateField(page).fill(daysAgo(0));
+  await press(page, 'Save');
+  await press(page, 'Replace');
+  await expect(rows(page)).toHaveText([/71 kg/]);
+  await expect.poll(() => stored(client)).toEqual({ [daysAgo(0)]: 71 });
+});
+
+test('entries are edited and deleted offline, and typing is not dropped without a question', async ({
+  server,
+  openApp,
+}) => {
+  const client = await weighedClient(server, [
+    [0, 70, { waistCm: 80 }],
+    [1, 71],
+    [2, 72],
+  ]);
+  const page = await openApp(client, WEIGHT);
+  await expect(rows(page)).toHaveCount(3);
+  await offlineReady(page);
+  await page.context().setOffline(true);
+
+  await rows(page).first().click();
+  await weightField(page).fill('70.5');
+  await page.getByLabel('Waist (cm)').fill('');
+  await page.keyboard.press('Escape');
+  await press(page, 'Keep editing');
+  await press(page, 'Save');
+  await rows(page).last().click();
+  await press(page, 'Delete entry');
+  await press(page, 'Delete');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.reload();
+  await expect(rows(page)).toHaveText([/Waiting to sync.*70\.5 kg/, /71 kg/]);
+  await expect(rows(page).first()).not.toContainText('Waist');
+  await expect(dots(page)).toHaveCount(2);
+
+  await page.context().setOffline(false);
+  await expect.poll(() => stored(client)).toEqual({ [daysAgo(1)]: 71, [daysAgo(0)]: 70.5 });
+});
+
+test('the chart spaces points by date, and switches to a measurement', async ({ server, openApp }) => {
+  const client = await weighedClient(server, [
+    [0, 70, { waistCm: 80 }],
+    [10, 71],
+    [100, 75, { waistCm: 86 }],
+  ]);
+  const page = await openApp(client, WEIGHT);
+  await expect(dots(page)).toHaveCount(3);
+  const [first, second, last] = await dots(page).evaluateAll((all) => all.map((dot) => dot.cx.baseVal.value));
+  expect((second - first) / (last - first)).toBeCloseTo(0.9);
+
+  await page.getByRole('tab', { name: 'Waist' }).click();
+  await expect(dots(page)).toHaveCount(2);
+  await expect(page.getByRole('group', { name: 'Change: −6 cm' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Hip' }).click();
+  await expect(page.getByText('Add your hip to two entries to see its chart.')).toBeVisible();
+});
+
+test('five years of entries draw a few screenfuls and one line', async ({ server, openApp }) => {
+  const client = await weighedClient(
+    server,
+    Array.from({ length: 1825 }, (_, days) => [days, 70 + days / 100]),
+  );
+  const page = await openApp(client, WEIGHT);
+  await expect(page.getByRole('img', { name: /^Weight chart of 1825 points, from 88.24 kg/ })).toBeVisible();
+  await expect(dots(page)).toHaveCount(0);
+  expect(await rows(page).count()).toBeLessThan(120);
+});
+
+test('a client with no link can keep their weight, and go back', async ({ server, openApp }) => {
+  const client = await signUpClient(server);
+  const page = await openApp(client, { path: '/app/my-weight' });
+  await add(page, '80');
+  await expect.poll(() => stored(client)).toEqual({ [daysAgo(0)]: 80 });
+  await press(page, 'Back');
+  await expect(page.getByText('No plan yet, enter your code')).toBeVisible();
+});
