@@ -21,10 +21,10 @@ const FAULTS = {
     await confirmed.merge(page.records);`,
     caughtAs: 'flickered back',
   },
-  'leaving no tombstone for a delete': {
-    file: 'sync/confirmed.js',
-    from: 'records: [...byKey.values()], ...',
-    to: 'records: [...byKey.values()].filter((record) => !record.deleted), ...',
+  'showing a deleted record until the delete is confirmed': {
+    file: 'sync/view.js',
+    from: 'if (isShown(entry)) mergeInto',
+    to: 'if (isShown(entry) && !entry.record.deleted) mergeInto',
     caughtAs: 'deleted record returned',
   },
   'restamping on a retry': {
