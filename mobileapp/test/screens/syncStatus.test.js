@@ -1,23 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { samplePlan } from '@coachplan/domain/samples';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { createFakeApi } from '../fakes/fakeApi.js';
+import { screen } from '@testing-library/react-native';
 import { apiError } from '../fakes/faults.js';
 import { killApp, launchApp, letTimePass, setOnline } from '../support/launchApp.js';
-
-async function openToday() {
-  const api = createFakeApi({ now: () => Date.now() });
-  const client = api.addLinkedClient(samplePlan(randomUUID));
-  await launchApp(api, client);
-  await screen.findByText('Training midday');
-  return { api, client, stored: () => api.recordsOf(client.user.id) };
-}
-
-async function press(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await letTimePass();
-}
+import { openToday } from '../support/openToday.js';
+import { press } from '../support/press.js';
 
 const lunch = () => screen.getByRole('checkbox', { name: /^Lunch/ });
 

@@ -1,22 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { samplePlan } from '@coachplan/domain/samples';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { createFakeApi } from '../fakes/fakeApi.js';
 import { bringForward, killApp, launchApp, letTimePass, setOnline } from '../support/launchApp.js';
-
-async function openToday() {
-  const api = createFakeApi({ now: () => Date.now() });
-  const client = api.addLinkedClient(samplePlan(randomUUID));
-  await launchApp(api, client);
-  await screen.findByText('Training midday');
-  return { api, client, stored: () => api.recordsOf(client.user.id) };
-}
-
-async function press(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await letTimePass();
-}
+import { openToday } from '../support/openToday.js';
+import { press } from '../support/press.js';
 
 test('a tick shows at once, with a haptic, and reaches the server', async () => {
   const { stored } = await openToday();
