@@ -51,8 +51,14 @@ function diffItems(say, before, after) {
     const { planned } = (after.items.includes(item) ? groups : heldGroups).get(item.optionGroup);
     return planned === item ? '' : ` (alternative to ${foodOf(planned)})`;
   };
+  // A new default moves to the front of its group, which is no reordering to speak of.
+  const alternatives = ({ options = [] } = {}) =>
+    options.filter((item) => !item.isDefault).map(({ id }) => id);
+  const isShuffled = ([key, group]) => isReordered(alternatives(heldGroups.get(key)), alternatives(group));
+  if (isReordered([...heldGroups.keys()], [...groups.keys()]) || [...groups].some(isShuffled)) {
+    say.changed('Foods are in a new order');
+  }
   diffList(say, before.items, after.items, {
-    plural: 'Foods',
     titleOf: (item) => [foodOf(item), shown(item.portion)].filter(Boolean).join(', ') + insteadOf(item),
     compare(was, item) {
       if (shown(was.food) !== shown(item.food)) say.changed(fromTo(was.food, item.food));

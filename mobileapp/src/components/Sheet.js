@@ -5,8 +5,8 @@ import { Rise } from './Rise.js';
 import { RoundButton } from './RoundButton.js';
 import { Text } from './Text.js';
 
-/** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, subtitle, footer, onClose, children }) {
+/** A bottom sheet, open for as long as it is mounted. `onPage` gives it the page's colour, for cards. */
+export function Sheet({ title, subtitle, footer, onPage, onClose, children }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -18,7 +18,7 @@ export function Sheet({ title, subtitle, footer, onClose, children }) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <Rise style={[styles.sheet, { paddingBottom: bottom + size.gutter }]}>
+        <Rise style={[styles.sheet, onPage && styles.onPage, { paddingBottom: bottom + size.gutter }]}>
           <View style={styles.header}>
             <View style={styles.titles}>
               <Text variant="section" heading={1} numberOfLines={3}>
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,
   },
+  onPage: { backgroundColor: palette.page },
   header: { flexDirection: 'row', alignItems: 'center', gap: size.gap, padding: 20, paddingBottom: 10 },
   titles: { flex: 1 },
   content: { paddingHorizontal: 20, paddingVertical: 2, gap: 10 },

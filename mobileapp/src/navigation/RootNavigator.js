@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { lazy } from 'react';
 import { ScreenBoundary } from '../components/ScreenBoundary.js';
 import { palette } from '../constants/theme.js';
 import { APP_NAME } from '../constants/wording.js';
@@ -16,6 +17,10 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
 import { WeightScreen } from '../screens/weight/WeightScreen.js';
 import { ClientTabs } from './ClientTabs.js';
 import { linkingFor } from './linking.js';
+
+const PlanEditorScreen = lazy(async () => ({
+  default: (await import('../screens/editor/PlanEditorScreen.js')).PlanEditorScreen,
+}));
 
 const Stack = createNativeStackNavigator();
 
@@ -48,6 +53,7 @@ const SCREENS = {
   },
   pro: {
     Clients: () => ClientsScreen,
+    PlanEditor: () => PlanEditorScreen,
     ClientDetail: () => ClientDetailScreen,
     Settings: () => SettingsScreen,
   },

@@ -1,6 +1,7 @@
 import { localDate } from '@coachplan/domain';
 import { QueryClient } from '@tanstack/react-query';
 import { createCaller, createTransport } from './api.js';
+import { createDrafts } from './drafts/index.js';
 import { createEvents } from './events.js';
 import { newId } from './ids';
 import { startLiveSignals } from './liveSignals.js';
@@ -29,19 +30,27 @@ const QUERY_DEFAULTS = {
  */
 export async function openAccountScope({ token, user, storage, onSignedOut }) {
   const transport = createTransport(token);
+  const call = createCaller(transport, onSignedOut);
   const events = createEvents();
   const queryClient = new QueryClient({ defaultOptions: QUERY_DEFAULTS });
   const lock = lockAcrossTabs(`cp/${user.id}`);
   const sync = createSync({ storage, transport, clock, newId, onSignedOut, lock });
-  const call = createCaller(transport, onSignedOut);
   const userId = user.id;
   const files = createMediaFiles(userId);
   const messages = createMessages({ userId, storage, transport, events, files, clock, newId, onSignedOut });
   const push = createPushService({ userId, events, storage, call });
   const stops = [messages.close, push.unregister];
+  const drafts = createDrafts({
+    storage,
+    call,
+    clock,
+    newId,
+    onSettled: () => events.emit('drafts:settled'),
+  });
 
   events.on('wake', () => queryClient.invalidateQueries());
   events.on('account:changed', () => queryClient.invalidateQueries());
+  if (user.role === 'pro') events.on('wake', () => drafts.wake());
   if (user.role === 'client') {
     stops.push(onOtherTabWrite(sync.storageChanged));
     await sync.open();
@@ -60,6 +69,7 @@ export async function openAccountScope({ token, user, storage, onSignedOut }) {
     sync,
     messages,
     push,
+    drafts,
     goLive() {
       push.register();
       stops.push(startLiveSignals({ token, events, onSignedOut }));
@@ -67,6 +77,7 @@ export async function openAccountScope({ token, user, storage, onSignedOut }) {
     async close() {
       stops.splice(0).forEach((stop) => stop());
       queryClient.clear();
+      await drafts.close();
       await sync.close();
     },
   };

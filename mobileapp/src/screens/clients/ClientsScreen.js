@@ -16,6 +16,7 @@ import { ClientRow } from './ClientRow.js';
 import { CodeList } from './CodeList.js';
 import { NewCodeSheet } from './NewCodeSheet.js';
 import { SearchBox } from './SearchBox.js';
+import { CachedDrafts, WaitingDrafts } from './DeviceDrafts.js';
 import { searchOver, waitingFirst } from './clientSearch.js';
 import { CODES_URL } from './codeStatus.js';
 
@@ -69,6 +70,7 @@ export function ClientsScreen() {
       </TopBar>
       {count > 0 || search ? <SearchBox value={search} onChangeText={setSearch} /> : null}
       <StaleNotice query={roster} />
+      <WaitingDrafts clients={clients} />
     </>
   );
   const footer = <Button icon="add" label="New code" onPress={() => setSheet('newCode')} />;
@@ -95,7 +97,10 @@ export function ClientsScreen() {
           ) : null}
         </View>
       ) : (
-        <QueryFallback query={roster} />
+        <ScrollView contentContainerStyle={styles.list}>
+          <QueryFallback query={roster} />
+          {roster.error ? <CachedDrafts /> : null}
+        </ScrollView>
       )}
       {sheet === 'newCode' ? <NewCodeSheet onClose={() => setSheet(null)} /> : null}
       {sheet === 'codes' ? (

@@ -1,0 +1,93 @@
+import { WEEKDAY_NAMES, partTitle, toggleWeekday } from '@coachplan/domain';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { palette, size } from '../../constants/theme.js';
+import { MealEditor } from './MealEditor.js';
+import { AddProseButton, PlanField, ProseField, RowErrors } from './PlanField.js';
+import { WorkoutEditor } from './WorkoutEditor.js';
+import { useDraftState, useEditor, usePartIds } from './editorContext.js';
+import { AddButton, ButtonRow, FieldRow, MenuButton, useFieldWidths } from './rowParts.js';
+
+function Weekday({ dayTypeId, weekday }) {
+  const editor = useEditor();
+  const name = WEEKDAY_NAMES[weekday - 1];
+  const holders = ({ dayTypes }) => dayTypes.filter(({ weekdays }) => weekdays.includes(weekday));
+  const chosen = useDraftState(({ plan }) => holders(plan).some(({ id }) => id === dayTypeId));
+  const toggle = () => {
+    const [holder] = holders(editor.plan());
+    const label =
+      holder && !chosen && `Took ${name} from ${partTitle(editor.plan(), `dayTypes.${holder.id}`)}`;
+    editor.change((plan) => ({ plan: toggleWeekday(plan, dayTypeId, weekday) }), {
+      label,
+      path: `dayTypes.${dayTypeId}`,
+    });
+  };
+  return (
+    <Touchable role="checkbox" aria-checked={chosen} aria-label={name} onPress={toggle} style={styles.target}>
+      <View style={[styles.weekday, chosen && styles.chosen]}>
+        <Text variant="strong" color={chosen ? palette.onDark : palette.text} maxFontSizeMultiplier={1.5}>
+          {name[0]}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function DayTypeEditor({ id }) {
+  const path = `dayTypes.${id}`;
+  const widths = useFieldWidths();
+  const isNarrow = useWindowDimensions().width < 350;
+  const mealIds = usePartIds(`${path}.meals`);
+  const hasWorkout = useDraftState(({ plan }) =>
+    plan.dayTypes.some((type) => type.id === id && type.session),
+  );
+  return (
+    <>
+      <View role="group" aria-label="Weekdays" style={[styles.weekdays, isNarrow && styles.inGutters]}>
+        {WEEKDAY_NAMES.map((name, at) => (
+          <Weekday key={name} dayTypeId={id} weekday={at + 1} />
+        ))}
+      </View>
+      <FieldRow menu={<MenuButton path={path} name="this day type" />}>
+        <PlanField
+          strong
+          path={`${path}.label`}
+          label="Day type name"
+          placeholder="Name, like Training day"
+          style={widths.main}
+        />
+      </FieldRow>
+      <RowErrors path={path} fields={['label', 'weekdays']} />
+      {mealIds.map((mealId, position) => (
+        <MealEditor key={mealId} path={`${path}.meals.${mealId}`} position={position} />
+      ))}
+      {hasWorkout ? <WorkoutEditor path={`${path}.session`} /> : null}
+      <ProseField path={`${path}.note`} label="Note on the day type" caption="Note on this day type" />
+      <ButtonRow>
+        <AddButton listPath={`${path}.meals`} label="Meal" aria-label="Add a meal" />
+        {hasWorkout ? null : (
+          <AddButton listPath={`${path}.session`} label="Workout" aria-label="Add a workout" />
+        )}
+        <AddProseButton path={`${path}.note`} label="Note" aria-label="Add a note to the day type" />
+      </ButtonRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  weekdays: { flexDirection: 'row', marginHorizontal: -4, maxWidth: 366 },
+  // Seven whole targets fit a 320 px screen only by reaching into its gutters.
+  inGutters: { marginHorizontal: -10 },
+  target: { flex: 1, alignItems: 'center', paddingHorizontal: 1 },
+  weekday: {
+    width: '100%',
+    maxWidth: size.target,
+    height: size.target,
+    borderRadius: size.target / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palette.card,
+  },
+  chosen: { backgroundColor: palette.primary },
+});

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { Text } from '../../components/Text.js';
+import { size } from '../../constants/theme.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
+import { DayTypeEditor } from './DayTypeEditor.js';
+import { DayTypeTabs } from './DayTypeTabs.js';
+import { AddProseButton, ProseField } from './PlanField.js';
+import { ShoppingEditor } from './ShoppingEditor.js';
+import { useEditor, useShownDayTypeId } from './editorContext.js';
+import { ButtonRow } from './rowParts.js';
+
+function CopyPlanButton(button) {
+  const editor = useEditor();
+  return (
+    <Button
+      icon="copy-outline"
+      label="Start from another plan"
+      onPress={() => editor.openSheet('copyPlan')}
+      {...button}
+    />
+  );
+}
+
+function NoDayTypes() {
+  const editor = useEditor();
+  return (
+    <EmptyState
+      icon="calendar-outline"
+      title="Begin with a day type"
+      text="A day type, such as a training day or a rest day, holds the meals and the workout for some of the week."
+    >
+      <Button variant="outlined" icon="add" label="Add a day type" onPress={() => editor.add('dayTypes')} />
+      <CopyPlanButton variant="text" />
+    </EmptyState>
+  );
+}
+
+export function EditorBody() {
+  const shownId = useShownDayTypeId();
+  const isWide = useIsWide();
+  return (
+    <View style={[styles.stack, isWide && styles.columns]}>
+      <View style={[styles.stack, isWide && styles.main]}>
+        {shownId ? <DayTypeTabs shownId={shownId} /> : <NoDayTypes />}
+        {shownId ? <DayTypeEditor key={shownId} id={shownId} /> : null}
+      </View>
+      <View style={[styles.stack, isWide && styles.side]}>
+        <Text variant="capitals" heading={2}>
+          Whole plan
+        </Text>
+        <ShoppingEditor />
+        <ProseField path="note" label="Note on the plan" caption="Note shown on every day" />
+        <ButtonRow>
+          <AddProseButton path="note" label="Note" aria-label="Add a note to the plan" />
+          {shownId ? <CopyPlanButton variant="text" /> : null}
+        </ButtonRow>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: 10 },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: 2 * size.gutter },
+  main: { flex: 3 },
+  side: { flex: 2 },
+});

@@ -1,0 +1,63 @@
+import { diffPlans } from '@coachplan/domain';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { RoundButton } from '../../components/RoundButton.js';
+import { Text } from '../../components/Text.js';
+import { palette } from '../../constants/theme.js';
+import { counted } from '../../constants/wording.js';
+import { useDraftState, useEditor } from './editorContext.js';
+
+function LastStep() {
+  const editor = useEditor();
+  const step = useDraftState(({ lastStep }) => lastStep);
+  if (!step) return null;
+  const text = step.undone ? ['Undone', step.label].filter(Boolean).join(': ') : step.label;
+  return (
+    <View style={[styles.row, styles.step]}>
+      <Text role="status" numberOfLines={2} style={styles.fill}>
+        {text}
+      </Text>
+      <Button
+        variant="text"
+        label={step.undone ? 'Redo' : 'Undo'}
+        onPress={step.undone ? editor.redo : editor.undo}
+      />
+    </View>
+  );
+}
+
+function ReviewButton() {
+  const editor = useEditor();
+  const settled = useDraftState((draft) => draft.settled);
+  const live = useDraftState(({ context }) => context.live);
+  const count = live ? diffPlans(live, settled).length : 0;
+  const label = count > 0 ? `Review ${counted(count, 'change')} and publish` : 'Review and publish';
+  return <Button label={label} onPress={() => editor.openSheet('review')} style={styles.fill} />;
+}
+
+export function EditorFooter() {
+  const editor = useEditor();
+  const canUndo = useDraftState((draft) => draft.canUndo);
+  return (
+    <>
+      <LastStep />
+      <View style={styles.row}>
+        <RoundButton
+          icon="arrow-undo-outline"
+          label="Undo the last edit"
+          ground="tint"
+          color={palette.primary}
+          disabled={!canUndo}
+          onPress={editor.undo}
+        />
+        <ReviewButton />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  step: { marginVertical: -6, paddingLeft: 8 },
+  fill: { flex: 1 },
+});

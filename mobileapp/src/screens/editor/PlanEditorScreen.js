@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button.js';
+import { EmptyState, Loading } from '../../components/EmptyState.js';
+import { Screen } from '../../components/Screen.js';
+import { TopBar } from '../../components/TopBar.js';
+import { newId, useOpenDraft } from '../../hooks/useDrafts.js';
+import { useToast } from '../../hooks/useToast.js';
+import { EditorBody } from './EditorBody.js';
+import { EditorFooter } from './EditorFooter.js';
+import { EditorBar, Intolerances, SaveTrouble } from './EditorHeader.js';
+import { EditorScroll } from './EditorScroll.js';
+import { createEditor } from './createEditor.js';
+import { EditorContext } from './editorContext.js';
+import { OpenSheet } from './sheets/OpenSheet.js';
+
+// Under this height, as with the keyboard open, the title and the footer scroll with the fields.
+const ROOMY_FROM = 480;
+
+function EditorPage() {
+  const { fontScale } = useWindowDimensions();
+  const [isCramped, setCramped] = useState(false);
+
+  const header = (
+    <>
+      {isCramped ? null : <EditorBar />}
+      <Intolerances lines={isCramped ? 1 : 2} />
+      {isCramped ? null : <SaveTrouble />}
+    </>
+  );
+  return (
+    <View
+      style={styles.fill}
+      onLayout={({ nativeEvent }) =>
+        setCramped(nativeEvent.layout.height < ROOMY_FROM * Math.sqrt(fontScale))
+      }
+    >
+      <Screen wide scroll={false} header={header} footer={isCramped ? null : <EditorFooter />}>
+        <EditorScroll>
+          {isCramped ? <EditorBar /> : null}
+          {isCramped ? <SaveTrouble /> : null}
+
+          <EditorBody />
+
+          {isCramped ? <EditorFooter /> : null}
+        </EditorScroll>
+      </Screen>
+      <OpenSheet />
+    </View>
+  );
+}
+
+function NoDraft({ draft, navigation }) {
+  const toast = useToast();
+  const { plan, isGone, trouble } = useStore(draft.store);
+  if (isGone) {
+    const text = plan && 'Your unsent changes stay on this device, and are sent if they link to you again.';
+    const discard = () => draft.discard().then(navigation.popToTop, toast.fail);
+    return (
+      <EmptyState icon="unlink-outline" title="This client is no longer linked to you" text={text}>
+        {plan ? <Button danger variant="outlined" label="Discard the changes" onPress={discard} /> : null}
+      </EmptyState>
+    );
+  }
+  if (!trouble) return <Loading />;
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title={trouble.message}
+      text="This plan is not on this device yet. Once it has been opened here, it can be edited offline."
+    >
+      <Button variant="outlined" label="Try again" onPress={draft.refresh} />
+    </EmptyState>
+  );
+}
+
+function ClientsEditor({ clientId, navigation }) {
+  const draft = useOpenDraft(clientId);
+  const toast = useToast();
+  const [editor] = useState(() => createEditor({ clientId, draft, newId, onRefused: toast.fail }));
+  const isReady = useStore(draft.store, ({ plan, context, isGone }) => Boolean(plan && context) && !isGone);
+  if (isReady) {
+    return (
+      <EditorContext value={editor}>
+        <EditorPage />
+      </EditorContext>
+    );
+  }
+  return (
+    <Screen wide header={<TopBar back title="Plan" />}>
+      <NoDraft draft={draft} navigation={navigation} />
+    </Screen>
+  );
+}
+
+export function PlanEditorScreen({ route, navigation }) {
+  const { clientId } = route.params;
+  return <ClientsEditor key={clientId} clientId={clientId} navigation={navigation} />;
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

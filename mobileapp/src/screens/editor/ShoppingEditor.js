@@ -1,0 +1,101 @@
+import { formatMoney } from '@coachplan/domain';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { Text } from '../../components/Text.js';
+import { counted } from '../../constants/wording.js';
+import { FoldedCard, FoldedRow, OpenCard } from './Fold.js';
+import { PlanField, RowErrors } from './PlanField.js';
+import { useDraftState, useEditor, useIsOpen, usePart, usePartIds } from './editorContext.js';
+import { AddButton, FieldRow, MenuButton, Rule, useFieldWidths } from './rowParts.js';
+
+const LIST = 'shopItems';
+
+const useCurrency = () => useDraftState(({ plan }) => plan.currency);
+
+function OpenProduct({ path }) {
+  const currency = useCurrency();
+  const { main } = useFieldWidths();
+  const field = (key, caption) => ({ path: `${path}.${key}`, label: caption, caption, style: main });
+  return (
+    <View style={styles.product}>
+      <FieldRow menu={<MenuButton path={path} name="this product" />}>
+        <PlanField strong path={`${path}.product`} label="Product" placeholder="Product" style={main} />
+      </FieldRow>
+      <RowErrors path={path} fields={['product']} />
+      <FieldRow inset>
+        <PlanField {...field('store', 'Store')} />
+        <PlanField {...field('brand', 'Brand')} />
+      </FieldRow>
+      <RowErrors path={path} fields={['store', 'brand']} />
+      <FieldRow inset>
+        <PlanField {...field('quantity', 'Quantity')} autoCapitalize="none" />
+        <PlanField {...field('priceCents', `Price (${currency})`)} inputMode="decimal" />
+      </FieldRow>
+      <RowErrors path={path} fields={['quantity', 'priceCents']} />
+      <FieldRow inset>
+        <PlanField {...field('barcode', 'Barcode')} autoCapitalize="none" autoCorrect={false} />
+      </FieldRow>
+      <RowErrors path={path} fields={['barcode']} />
+    </View>
+  );
+}
+
+function FoldedProduct({ path }) {
+  const item = usePart(path);
+  const currency = useCurrency();
+  if (!item) return null;
+  const price = item.priceCents === null ? 'No price' : formatMoney(item.priceCents, currency);
+  const summary = [item.store, item.brand, item.quantity, price].filter(Boolean).join(' · ');
+  return <FoldedRow path={path} title={item.product || 'Unnamed product'} summary={summary} />;
+}
+
+function Product({ path }) {
+  const Shown = useIsOpen(path) ? OpenProduct : FoldedProduct;
+  return (
+    <View>
+      <Rule />
+      <Shown path={path} />
+    </View>
+  );
+}
+
+function OpenShopping() {
+  const editor = useEditor();
+  const ids = usePartIds(LIST);
+  const currency = useCurrency();
+  const actions = <AddButton listPath={LIST} label="Product" aria-label="Add a product" />;
+  return (
+    <OpenCard path={LIST} name="the shopping list" actions={actions}>
+      <View style={styles.heading}>
+        <Text variant="cardTitle">Shopping list</Text>
+        <Button variant="text" label={`Currency: ${currency}`} onPress={() => editor.openSheet('currency')} />
+      </View>
+      {ids.map((id) => (
+        <Product key={id} path={`${LIST}.${id}`} />
+      ))}
+    </OpenCard>
+  );
+}
+
+function FoldedShopping() {
+  const count = useDraftState(({ plan }) => plan.shopItems.length);
+  return (
+    <FoldedCard path={LIST} title="Shopping list" summary={`${counted(count, 'item')} · ${useCurrency()}`} />
+  );
+}
+
+export function ShoppingEditor() {
+  return useIsOpen(LIST) ? <OpenShopping /> : <FoldedShopping />;
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -6,
+    paddingRight: 4,
+  },
+  product: { gap: 6, paddingVertical: 8 },
+});

@@ -1,0 +1,88 @@
+import { StyleSheet } from 'react-native';
+import { palette, size } from '../../constants/theme.js';
+import { counted } from '../../constants/wording.js';
+import { FoldedCard, OpenCard } from './Fold.js';
+import { PlanField, RowErrors } from './PlanField.js';
+import { useIsOpen, usePart, usePartIds } from './editorContext.js';
+import { AddButton, FieldRow, MenuButton, Rule, useFieldWidths } from './rowParts.js';
+
+function ExerciseRows({ path, number }) {
+  const widths = useFieldWidths();
+  const name = `exercise ${number}`;
+  const field = (key, caption) => ({
+    path: `${path}.${key}`,
+    label: `${caption} of ${name}`,
+    caption,
+    style: styles.third,
+  });
+  return (
+    <>
+      <Rule />
+      <FieldRow menu={<MenuButton path={path} name={name} />}>
+        <PlanField
+          path={`${path}.name`}
+          label={`Name of ${name}`}
+          placeholder="Exercise"
+          style={widths.main}
+        />
+      </FieldRow>
+      <RowErrors path={path} fields={['name']} />
+      <FieldRow inset>
+        <PlanField {...field('sets', 'Sets')} inputMode="numeric" />
+        <PlanField {...field('reps', 'Reps')} autoCapitalize="none" />
+        <PlanField {...field('restSec', 'Rest (s)')} inputMode="numeric" />
+      </FieldRow>
+      <RowErrors path={path} fields={['sets', 'reps', 'restSec']} />
+      <PlanField prose {...field('howTo', 'How-to')} style={styles.howTo} />
+      <RowErrors path={path} fields={['howTo']} />
+    </>
+  );
+}
+
+function OpenWorkout({ path }) {
+  const widths = useFieldWidths();
+  const listPath = `${path}.exercises`;
+  const ids = usePartIds(listPath);
+  const actions = <AddButton listPath={listPath} label="Exercise" aria-label="Add an exercise" />;
+  return (
+    <OpenCard path={path} name="this workout" accent={palette.darkest} actions={actions}>
+      <FieldRow menu={<MenuButton path={path} name="this workout" />}>
+        <PlanField
+          strong
+          path={`${path}.name`}
+          label="Workout name"
+          placeholder="Workout name"
+          style={widths.main}
+        />
+      </FieldRow>
+      <RowErrors path={path} fields={['name']} />
+      {ids.map((id, at) => (
+        <ExerciseRows key={id} path={`${listPath}.${id}`} number={at + 1} />
+      ))}
+    </OpenCard>
+  );
+}
+
+function FoldedWorkout({ path }) {
+  const session = usePart(path);
+  if (!session) return null;
+  const summary = `Workout · ${counted(session.exercises.length, 'exercise')}`;
+  return (
+    <FoldedCard
+      path={path}
+      accent={palette.darkest}
+      title={session.name || 'Unnamed workout'}
+      summary={summary}
+    />
+  );
+}
+
+export function WorkoutEditor({ path }) {
+  const Workout = useIsOpen(path) ? OpenWorkout : FoldedWorkout;
+  return <Workout path={path} />;
+}
+
+const styles = StyleSheet.create({
+  third: { flex: 1 },
+  howTo: { marginRight: size.target, marginBottom: 4 },
+});

@@ -1,0 +1,122 @@
+import {
+  PlanLimitError,
+  addAlternative,
+  addPart,
+  joinFoodAbove,
+  parentPath,
+  partTitle,
+  removePart,
+  typeInto,
+} from '@coachplan/domain';
+import { createStore } from 'zustand/vanilla';
+import { afterEnter, alternativeIn, firstField } from './keyboardFlow.js';
+
+/** The card, row or field that `path` leads to stands open. A day type's own fields open none. */
+const opensCard = (path) => /\.meals\.|\.session|^shopItems/.test(path);
+
+/**
+ * The editor's commands over a draft, and `view`, a store of what is on show:
+ *   dayTypeId, openPath  the chosen day type, and a path inside the one open card
+ *   focusPath, typingAt  the field that is to take the focus, and the one that has it
+ *   flagged              { [path]: message } from the last review, until each field is edited
+ *   sheet                { name, path? } or null
+ */
+export function createEditor({ clientId, draft, newId, onRefused }) {
+  const view = createStore(() => ({
+    dayTypeId: null,
+    openPath: null,
+    focusPath: null,
+    typingAt: null,
+    flagged: {},
+    sheet: null,
+  }));
+  const plan = () => draft.store.getState().plan;
+
+  function show(path, { focus = false } = {}) {
+    const [root, dayTypeId] = path.split('.');
+    view.setState({
+      sheet: null,
+      focusPath: focus ? path : null,
+      ...(root === 'dayTypes' && dayTypeId && { dayTypeId }),
+      ...(opensCard(path) && { openPath: path }),
+    });
+  }
+
+  /** `edit(plan)` gives { plan, path?, unread? }. Gives { path }, or null when a limit refused it. */
+  function change(edit, { label, path } = {}) {
+    view.setState({ sheet: null });
+    try {
+      const { path: madePath, ...edited } = edit(plan());
+      draft.edit(edited, { label, path: path ?? madePath });
+      return { path: madePath };
+    } catch (error) {
+      if (!(error instanceof PlanLimitError)) throw error;
+      onRefused(error);
+      return null;
+    }
+  }
+
+  function addAndFocus(add) {
+    const made = change(add);
+    if (made) show(firstField(made.path), { focus: true });
+  }
+
+  const add = (listPath) => addAndFocus((before) => addPart(before, listPath, newId));
+
+  function unflag(path) {
+    const { [path]: message, ...flagged } = view.getState().flagged;
+    if (message) view.setState({ flagged });
+  }
+
+  function travel(path) {
+    if (!path) return;
+    unflag(path);
+    show(path);
+  }
+
+  return {
+    clientId,
+    draft,
+    view,
+    plan,
+    newId,
+    show,
+    change,
+    add,
+    addAlternative: (itemPath) => addAndFocus((before) => addAlternative(before, itemPath, newId)),
+    remove(path) {
+      const label = `Deleted ${partTitle(plan(), path)}`;
+      change((before) => ({ plan: removePart(before, path) }), { label, path });
+    },
+    undo: () => travel(draft.undo()),
+    redo: () => travel(draft.redo()),
+    closeCard: (path) => view.setState({ openPath: path.startsWith('shopItems.') ? 'shopItems' : null }),
+    openSheet: (name, path) => view.setState({ sheet: { name, path } }),
+    closeSheet: () => view.setState({ sheet: null }),
+
+    /** Gives the text that the field is to show. */
+    type(path, typed) {
+      let before = draft.store.getState();
+      const alternative = alternativeIn(before, path, typed);
+      if (alternative !== null) before = { ...before, plan: joinFoodAbove(before.plan, parentPath(path)) };
+      const text = alternative ?? typed;
+      draft.edit(typeInto(before, path, text), { path, isTyping: true });
+      unflag(path);
+      return text;
+    },
+
+    pressEnter(path) {
+      const { focusPath, addTo, dropPath } = afterEnter(draft.store.getState(), path);
+      if (dropPath) change((before) => ({ plan: removePart(before, dropPath) }), { path: dropPath });
+      if (addTo) add(addTo);
+      else if (focusPath) show(focusPath, { focus: true });
+    },
+
+    goToProblem({ path }, problems) {
+      const flagged = Object.fromEntries(problems.map((problem) => [problem.path, problem.message]));
+      view.setState({ flagged });
+      if (path === 'dayTypes') add(path);
+      else show(path, { focus: true });
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { RoundButton } from '../../components/RoundButton.js';
+import { palette, size } from '../../constants/theme.js';
+import { useEditor } from './editorContext.js';
+
+/** Fields side by side, which go under each other when large text leaves them no room. `inset` stands in for a menu. */
+export function FieldRow({ menu, inset, children }) {
+  return (
+    <View style={[styles.row, inset && styles.inset]}>
+      <View style={styles.fields}>{children}</View>
+      {menu}
+    </View>
+  );
+}
+
+/** The styles of a row's main field and of a short one. */
+export function useFieldWidths() {
+  const { fontScale } = useWindowDimensions();
+  return {
+    main: { flexGrow: 4, flexBasis: 110 * fontScale },
+    short: { flexGrow: 1, flexBasis: 76 * fontScale },
+  };
+}
+
+export function MenuButton({ path, name, ground = 'none' }) {
+  const editor = useEditor();
+  return (
+    <RoundButton
+      icon="ellipsis-vertical"
+      label={`Options for ${name}`}
+      ground={ground}
+      color={palette.secondary}
+      onPress={() => editor.openSheet('menu', path)}
+    />
+  );
+}
+
+export function AddButton({ listPath, ...button }) {
+  const editor = useEditor();
+  return <Button variant="text" icon="add" onPress={() => editor.add(listPath)} {...button} />;
+}
+
+export function ButtonRow({ children }) {
+  return <View style={styles.buttons}>{children}</View>;
+}
+
+export function Rule() {
+  return <View style={styles.rule} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  inset: { marginRight: size.target },
+  fields: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  rule: { height: 1, marginVertical: 2, marginRight: 10, backgroundColor: palette.divider },
+});

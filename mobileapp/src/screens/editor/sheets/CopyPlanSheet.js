@@ -1,0 +1,81 @@
+import { copyOfPlan } from '@coachplan/domain';
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
+import { EmptyState, QueryFallback } from '../../../components/EmptyState.js';
+import { Notice } from '../../../components/Notice.js';
+import { Sheet } from '../../../components/Sheet.js';
+import { Text } from '../../../components/Text.js';
+import { useApiMutation, useApiQuery } from '../../../hooks/useApi.js';
+import { SearchBox } from '../../clients/SearchBox.js';
+import { searchOver } from '../../clients/clientSearch.js';
+import { useDraftState, useEditor } from '../editorContext.js';
+import { SheetRow } from './SheetRow.js';
+
+const SEARCH_FROM = 7;
+const MOST_LISTED = 60;
+
+function Sources({ clients }) {
+  const editor = useEditor();
+  const [search, setSearch] = useState('');
+  const fetching = useApiMutation(({ id, planVersion }) => ({
+    url: `/pro/clients/${id}/versions/${planVersion}`,
+  }));
+  if (clients.length === 0) {
+    return (
+      <EmptyState
+        icon="copy-outline"
+        title="No other plan yet"
+        text="Plans that you publish for other clients appear here."
+      />
+    );
+  }
+
+  // Given to this call alone, so that an answer that comes after the sheet has closed changes nothing.
+  const copyFrom = (client) =>
+    fetching.mutate(client, {
+      onSuccess: ({ plan }) =>
+        editor.change(() => ({ plan: copyOfPlan(plan, editor.newId), unread: {} }), {
+          label: `Copied the plan of ${client.displayName}`,
+        }),
+    });
+  const found = searchOver(clients)(search);
+  return (
+    <>
+      {clients.length >= SEARCH_FROM ? <SearchBox value={search} onChangeText={setSearch} /> : null}
+      <Notice tone="error" text={fetching.error?.message} />
+      {found.slice(0, MOST_LISTED).map((client) => (
+        <SheetRow
+          key={client.id}
+          icon="person-circle-outline"
+          title={client.displayName}
+          detail={`Version ${client.planVersion}`}
+          disabled={fetching.isPending}
+          onPress={() => copyFrom(client)}
+        >
+          {fetching.isPending && fetching.variables.id === client.id ? (
+            <ActivityIndicator aria-hidden size={18} />
+          ) : null}
+        </SheetRow>
+      ))}
+      {found.length === 0 ? <Text variant="caption">No client matches.</Text> : null}
+      {found.length > MOST_LISTED ? (
+        <Text variant="caption">{`Search to find ${found.length - MOST_LISTED} more.`}</Text>
+      ) : null}
+    </>
+  );
+}
+
+export function CopyPlanSheet({ onClose }) {
+  const { clientId } = useEditor();
+  const hasContent = useDraftState(({ plan }) => plan.dayTypes.length + plan.shopItems.length > 0);
+  const roster = useApiQuery('/pro/clients');
+  const clients = roster.data?.clients.filter(
+    ({ id, planVersion }) => id !== clientId && planVersion !== null,
+  );
+  const subtitle = `${hasContent ? 'The copy replaces this draft. ' : ''}Notes are copied too, so check them for anything personal.`;
+  return (
+    <Sheet title="Start from another plan" subtitle={subtitle} onClose={onClose}>
+      {clients ? <Sources clients={clients} /> : <QueryFallback query={roster} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,43 @@
+import { changeCurrency } from '@coachplan/domain';
+import { currencySchema } from '@coachplan/domain/schemas';
+import { z } from 'zod';
+import { ConfirmDialog } from '../../../components/ConfirmDialog.js';
+import { LabelledInput } from '../../../components/LabelledInput.js';
+import { useForm } from '../../../hooks/useForm.js';
+import { useEditor } from '../editorContext.js';
+
+const schema = z.object({ currency: currencySchema });
+
+export function CurrencyDialog({ onClose }) {
+  const editor = useEditor();
+  const form = useForm({
+    initialValues: { currency: editor.plan().currency },
+    schema,
+    async onSubmit({ currency }) {
+      if (currency === editor.plan().currency) return onClose();
+      const next = changeCurrency(editor.draft.store.getState(), currency);
+      const toRetype = Object.keys(next.unread).filter((path) => path.endsWith('.priceCents')).length;
+      const label = `Prices are in ${currency}${toRetype > 0 ? `. ${toRetype} must be entered again` : ''}`;
+      editor.change(() => ({ plan: next.plan, unread: next.unread }), { label, path: 'shopItems' });
+    },
+  });
+  return (
+    <ConfirmDialog
+      title="Currency"
+      text="Prices keep their amounts. They are not converted."
+      confirmLabel="Change currency"
+      onConfirm={form.submit}
+      onCancel={onClose}
+    >
+      <LabelledInput
+        label="Currency code"
+        hint="Three letters, like EUR, USD or GBP"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={form.submit}
+        {...form.field('currency')}
+      />
+    </ConfirmDialog>
+  );
+}

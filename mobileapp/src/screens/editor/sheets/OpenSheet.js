@@ -1,0 +1,53 @@
+import { partAt, tidyPlan } from '@coachplan/domain';
+import { PlanReader } from '../../../components/PlanReader.js';
+import { Sheet } from '../../../components/Sheet.js';
+import { Text } from '../../../components/Text.js';
+import { useDraftState, useEditor, useShownDayTypeId, useViewState } from '../editorContext.js';
+import { CopyPlanSheet } from './CopyPlanSheet.js';
+import { CopyToDaysSheet } from './CopyToDaysSheet.js';
+import { CurrencyDialog } from './CurrencyDialog.js';
+import { PartMenu } from './PartMenu.js';
+import { ReviewSheet } from './ReviewSheet.js';
+import { RivalSheet } from './RivalSheet.js';
+
+function PreviewSheet({ onClose }) {
+  const plan = useDraftState((draft) => draft.plan);
+  const name = useDraftState(({ context }) => context.name);
+  return (
+    <Sheet onPage title="Preview" subtitle={`As ${name} will see it`} onClose={onClose}>
+      <PlanReader plan={tidyPlan(plan)} startAt={useShownDayTypeId()} />
+    </Sheet>
+  );
+}
+
+function IntolerancesSheet({ onClose }) {
+  const { name, intolerances } = useDraftState(({ context }) => context);
+  return (
+    <Sheet title="Intolerances" subtitle={`From the intake of ${name}`} onClose={onClose}>
+      {intolerances?.map((text) => (
+        <Text key={text}>{text}</Text>
+      ))}
+    </Sheet>
+  );
+}
+
+const SHEETS = {
+  copyPlan: CopyPlanSheet,
+  copyToDays: CopyToDaysSheet,
+  currency: CurrencyDialog,
+  intolerances: IntolerancesSheet,
+  menu: PartMenu,
+  preview: PreviewSheet,
+  review: ReviewSheet,
+  rival: RivalSheet,
+};
+
+export function OpenSheet() {
+  const editor = useEditor();
+  const sheet = useViewState((view) => view.sheet);
+  // A draft from another device may take away the part that the sheet is about.
+  const isOrphan = useDraftState(({ plan }) => Boolean(sheet?.path) && !partAt(plan, sheet.path));
+  if (!sheet || isOrphan) return null;
+  const Shown = SHEETS[sheet.name];
+  return <Shown path={sheet.path} onClose={editor.closeSheet} />;
+}

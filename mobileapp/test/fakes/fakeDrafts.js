@@ -1,0 +1,37 @@
+import { planContent } from '@coachplan/domain';
+import { draftPlanSchema } from '@coachplan/domain/schemas';
+import { apiError } from './faults.js';
+
+/** The routes that the plan editor calls, in memory, for any client id. It starts with `plan` live. */
+export function createFakeDrafts(plan) {
+  const server = {
+    isLinked: true,
+    draft: { revision: 1, plan },
+    versions: [{ ...plan, version: 1, revision: 1 }],
+    answer: (request) => JSON.parse(JSON.stringify(route(request))),
+  };
+  const ok = (data) => ({ status: 200, data });
+  const conflict = () => apiError(409, 'draft_conflict', 'This draft was changed on another device');
+
+  function route({ method = 'get', url, data }) {
+    const { draft, versions } = server;
+    if (!server.isLinked) return apiError(404, 'not_found', 'That is not one of your clients');
+    if (method === 'put') {
+      if (data.baseRevision !== draft.revision) return conflict();
+      server.draft = { revision: draft.revision + 1, plan: draftPlanSchema.parse(data.plan) };
+      return ok({ revision: server.draft.revision });
+    }
+    if (url.endsWith('/publish')) {
+      if (data.revision !== draft.revision) return conflict();
+      const next = { ...planContent(draft.plan), version: versions.length + 1, revision: draft.revision };
+      if (versions.at(-1).revision !== draft.revision) versions.push(next);
+      return ok({ plan: versions.at(-1) });
+    }
+    if (url.endsWith('/draft')) return ok(draft);
+    if (url.includes('/versions/')) return ok({ plan: versions[url.split('/').at(-1) - 1] });
+    const client = { displayName: 'Sample Client', planVersion: versions.length };
+    return ok({ client, intake: { intolerances: ['Lactose'] } });
+  }
+
+  return server;
+}
