@@ -73,7 +73,7 @@ test('a new client gets a copy of another’s plan, with new ids, in at most 7 t
   const { pro, plan } = await coachedClient(server);
   const { client } = await newClient(server, pro);
   const page = await openApp(pro, { prepare: countTaps });
-  await page.getByText('New Client').click();
+  await button(page, /^New Client/).click();
   await button(page, 'Build plan').click();
   await button(page, 'Start from another plan').click();
   await button(page, 'Sample Client, Version 1').click();
