@@ -24,6 +24,8 @@ function read(values, parsers, schema) {
  */
 export function useForm({ initialValues, schema, parsers = {}, onSubmit }) {
   const [inputs] = useState(() => new Map());
+  // Apart from Formik's errors, which each validation replaces. One stands while its field is unchanged.
+  const [refused, setRefused] = useState(null);
   const focusFirst = (errors) => {
     const name = Object.keys(initialValues).find((field) => errors[field]);
     inputs.get(name)?.focus();
@@ -33,13 +35,17 @@ export function useForm({ initialValues, schema, parsers = {}, onSubmit }) {
   const formik = useFormik({
     initialValues,
     validate: (values) => read(values, parsers, schema).errors,
-    onSubmit: (values, { setErrors, setStatus }) =>
+    onSubmit: (values, { setStatus }) =>
       onSubmit(read(values, parsers, schema).data).catch((error) =>
-        focusFirst(error.fields ?? {}) ? setErrors(error.fields) : setStatus(error.message),
+        focusFirst(error.fields ?? {})
+          ? setRefused({ values, fields: error.fields })
+          : setStatus(error.message),
       ),
   });
 
-  const errorOf = (name) => (formik.touched[name] ? formik.errors[name] : undefined);
+  const refusalOf = (name) =>
+    refused?.values[name] === formik.values[name] ? refused?.fields[name] : undefined;
+  const errorOf = (name) => (formik.touched[name] ? formik.errors[name] : undefined) ?? refusalOf(name);
   return {
     values: formik.values,
     dirty: formik.dirty,
@@ -51,6 +57,7 @@ export function useForm({ initialValues, schema, parsers = {}, onSubmit }) {
     submit: async () => {
       if (formik.isSubmitting) return;
       formik.setStatus(undefined);
+      setRefused(null);
       focusFirst(read(formik.values, parsers, schema).errors);
       await formik.submitForm();
     },
