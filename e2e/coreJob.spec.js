@@ -61,7 +61,7 @@ test('the core job, from sign-up to an offline tick in the professional’s Logs
     await expect(mealBox(client, 'Lunch')).toHaveAccessibleName(/waiting to sync/);
     await client.reload();
     await expect(mealBox(client, 'Lunch')).toBeChecked();
-    await expect(button(client, 'Potato, 300 g. Instead of Rice. Swap')).toBeVisible();
+    await expect(button(client, 'Potato, Instead of Rice, 300 g. Swap')).toBeVisible();
   });
 
   await test.step('after reconnecting, the open Logs shows both', async () => {

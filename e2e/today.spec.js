@@ -40,7 +40,7 @@ test('check 4: a swap holds for today only, and can be undone', async ({ server,
   await publish(pro, client, everyDay);
   const page = await openApp(client, WEDNESDAY_NOON);
   await swapRiceForPotato(page);
-  await expect(page.getByRole('button', { name: 'Potato, 300 g. Instead of Rice. Swap' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Potato, Instead of Rice, 300 g. Swap' })).toBeVisible();
 
   await press(page, 'Next day');
   await expect(page.getByRole('button', { name: 'Rice, 90 g. Swap' })).toBeVisible();

@@ -9,10 +9,11 @@ const initialsOf = (name) =>
     .map((word) => [...word][0].toUpperCase())
     .join('');
 
-export function Initials({ name, diameter = size.target }) {
+/** A picture of a person. It is decoration unless it has a `label`. */
+export function Initials({ name, label, diameter = size.target }) {
   return (
     <Gradient
-      aria-hidden
+      {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
       style={[styles.disc, { width: diameter, height: diameter, borderRadius: diameter / 2 }]}
     >
       <Text variant="strong" color={palette.onDark} allowFontScaling={false}>

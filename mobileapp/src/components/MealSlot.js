@@ -38,7 +38,7 @@ export function MealSlot({ mealId, item, planned, canSwap, others, removedChoice
     );
   return (
     <Touchable
-      aria-label={`${[withPortion(item), insteadOf, removal].filter(Boolean).join('. ')}. Swap`}
+      aria-label={`${[item.food, insteadOf, removal, item.portion].filter(Boolean).join(', ')}. Swap`}
       onPress={() => onOpen(mealId, item.optionGroup)}
       style={styles.row}
     >

@@ -7,8 +7,8 @@ export function SettingsButton() {
   const navigation = useNavigation();
   const { user } = useAccount();
   return (
-    <Touchable aria-label="Settings" onPress={() => navigation.navigate('Settings')}>
-      <Initials name={user.displayName} />
+    <Touchable onPress={() => navigation.navigate('Settings')}>
+      <Initials name={user.displayName} label="Settings" />
     </Touchable>
   );
 }

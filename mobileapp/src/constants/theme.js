@@ -33,7 +33,7 @@ export const gradients = {
 };
 
 const MEAL_ACCENTS = [
-  { color: '#AA6000', tint: '#FDF7EE' },
+  { color: '#AA6000', tint: '#FEF9F2' },
   { color: '#357D38', tint: '#F1F8F1' },
   { color: '#166FBE', tint: '#EFF6FC' },
   { color: '#8E24AA', tint: '#F8F0FA' },

@@ -40,11 +40,6 @@ export function TabBar({ state, descriptors, navigation, insets }) {
                   name={active ? ICONS[name] : `${ICONS[name]}-outline`}
                   color={active ? palette.onDark : color}
                 />
-                {unread ? (
-                  <Badge size={18} style={styles.badge}>
-                    {unread}
-                  </Badge>
-                ) : null}
               </View>
               <Text
                 variant="label"
@@ -55,6 +50,11 @@ export function TabBar({ state, descriptors, navigation, insets }) {
               >
                 {name}
               </Text>
+              {unread ? (
+                <Badge size={18} style={styles.badge}>
+                  {unread}
+                </Badge>
+              ) : null}
             </Touchable>
           );
         })}
@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', gap: 3 },
   pill: { width: 50, height: 32, borderRadius: 16, alignItems: 'center', justifyContent: 'center' },
   activePill: { backgroundColor: palette.primary },
-  badge: { position: 'absolute', top: -3, right: 2 },
+  badge: { position: 'absolute', top: -3, left: '50%', marginLeft: 5 },
   name: { fontSize: 11 },
 });
