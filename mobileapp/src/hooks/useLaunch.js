@@ -5,6 +5,7 @@ import { canOpenOffline, installOfflineShell } from '../services/offlineShell';
 import { followOtherTabs, restoreSession } from '../services/session.js';
 import { useCalendarStore } from '../stores/calendar.js';
 import { useSessionStore } from '../stores/session.js';
+import { useAfterPaint } from './useAfterPaint.js';
 
 const CLOCK_STEP_MS = 30_000;
 
@@ -29,15 +30,10 @@ export function useLaunch() {
   useEffect(() => followClock(), []);
   useEffect(() => followOtherTabs(), []);
   useEffect(() => {
-    if (!launched) return;
-    SplashScreen.hide();
-    installOfflineShell();
+    if (launched) SplashScreen.hide();
   }, [launched]);
-  useEffect(() => {
-    // After the first paint, which shouldn't wait for the network code to load.
-    const timer = setTimeout(() => scope?.goLive());
-    return () => clearTimeout(timer);
-  }, [scope]);
+  useAfterPaint(launched && installOfflineShell);
+  useAfterPaint(scope?.goLive);
 
   return { ...session, retry: restoreSession };
 }

@@ -1,14 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { ScreenBoundary } from '../components/ScreenBoundary.js';
 import { useUnreadCount } from '../hooks/useMessages.js';
-import { MessagesScreen } from '../screens/messages/MessagesScreen.js';
-import { ShoppingScreen } from '../screens/shopping/ShoppingScreen.js';
 import { TodayScreen } from '../screens/today/TodayScreen.js';
-import { WeightScreen } from '../screens/weight/WeightScreen.js';
 import { WorkoutScreen } from '../screens/workout/WorkoutScreen.js';
+import { later } from './later.js';
 import { TabBar } from './TabBar.js';
 
 const Tabs = createBottomTabNavigator();
+
+const LATER = { Shopping: later('Shopping'), Weight: later('Weight'), Messages: later('Messages') };
 
 export function ClientTabs() {
   const unread = useUnreadCount();
@@ -20,9 +20,9 @@ export function ClientTabs() {
     >
       <Tabs.Screen name="Today" getComponent={() => TodayScreen} />
       <Tabs.Screen name="Workout" getComponent={() => WorkoutScreen} />
-      <Tabs.Screen name="Shopping" getComponent={() => ShoppingScreen} />
-      <Tabs.Screen name="Weight" getComponent={() => WeightScreen} />
-      <Tabs.Screen name="Messages" getComponent={() => MessagesScreen} options={{ tabBarBadge: unread }} />
+      <Tabs.Screen name="Shopping" getComponent={LATER.Shopping} />
+      <Tabs.Screen name="Weight" getComponent={LATER.Weight} />
+      <Tabs.Screen name="Messages" getComponent={LATER.Messages} options={{ tabBarBadge: unread }} />
     </Tabs.Navigator>
   );
 }

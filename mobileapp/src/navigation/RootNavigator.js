@@ -1,26 +1,13 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy } from 'react';
 import { ScreenBoundary } from '../components/ScreenBoundary.js';
 import { palette } from '../constants/theme.js';
 import { APP_NAME } from '../constants/wording.js';
-import { RecoveryScreen } from '../screens/auth/RecoveryScreen.js';
-import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen.js';
-import { SignInScreen } from '../screens/auth/SignInScreen.js';
-import { SignUpScreen } from '../screens/auth/SignUpScreen.js';
+import { useAfterPaint } from '../hooks/useAfterPaint.js';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen.js';
-import { ClientDetailScreen } from '../screens/clientDetail/ClientDetailScreen.js';
-import { ClientsScreen } from '../screens/clients/ClientsScreen.js';
-import { IntakeScreen } from '../screens/intake/IntakeScreen.js';
-import { LinkCodeScreen } from '../screens/link/LinkCodeScreen.js';
-import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
-import { WeightScreen } from '../screens/weight/WeightScreen.js';
 import { ClientTabs } from './ClientTabs.js';
+import { later, prefetchLaterScreens } from './later.js';
 import { linkingFor } from './linking.js';
-
-const PlanEditorScreen = lazy(async () => ({
-  default: (await import('../screens/editor/PlanEditorScreen.js')).PlanEditorScreen,
-}));
 
 const Stack = createNativeStackNavigator();
 
@@ -34,33 +21,33 @@ const DOCUMENT_TITLE = { formatter: () => APP_NAME };
 const SCREENS = {
   guest: {
     Welcome: () => WelcomeScreen,
-    SignIn: () => SignInScreen,
-    SignUp: () => SignUpScreen,
+    SignIn: later('SignIn'),
+    SignUp: later('SignUp'),
   },
   unlinked: {
-    LinkCode: () => LinkCodeScreen,
-    UnlinkedWeight: () => WeightScreen,
-    Settings: () => SettingsScreen,
+    LinkCode: later('LinkCode'),
+    UnlinkedWeight: later('Weight'),
+    Settings: later('Settings'),
   },
   intakeDue: {
-    FirstIntake: () => IntakeScreen,
+    FirstIntake: later('Intake'),
   },
   linked: {
     Tabs: () => ClientTabs,
-    Intake: () => IntakeScreen,
-    ChangeProfessional: () => LinkCodeScreen,
-    Settings: () => SettingsScreen,
+    Intake: later('Intake'),
+    ChangeProfessional: later('LinkCode'),
+    Settings: later('Settings'),
   },
   pro: {
-    Clients: () => ClientsScreen,
-    PlanEditor: () => PlanEditorScreen,
-    ClientDetail: () => ClientDetailScreen,
-    Settings: () => SettingsScreen,
+    Clients: later('Clients'),
+    PlanEditor: later('PlanEditor'),
+    ClientDetail: later('ClientDetail'),
+    Settings: later('Settings'),
   },
 };
 
 // A mailed link may open in a browser that is signed in.
-const IN_ANY_STATE = { Recovery: () => RecoveryScreen, ResetPassword: () => ResetPasswordScreen };
+const IN_ANY_STATE = { Recovery: later('Recovery'), ResetPassword: later('ResetPassword') };
 
 function stateOf(account, intakeDue) {
   if (!account) return 'guest';
@@ -74,6 +61,7 @@ const guarded = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
 export function RootNavigator({ account, intakeDue }) {
   const state = stateOf(account, intakeDue);
   const screens = { ...SCREENS[state], ...IN_ANY_STATE };
+  useAfterPaint(prefetchLaterScreens);
   // A change of state or of professional starts afresh at home.
   const fresh = `${state} ${account?.link?.id}`;
   return (

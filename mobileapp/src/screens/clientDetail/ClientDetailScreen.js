@@ -5,7 +5,7 @@ import { EmptyState, QueryFallback } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
 import { StaleNotice } from '../../components/StaleNotice.js';
 import { TabStrip } from '../../components/TabStrip.js';
-import { MessageThread } from '../../components/thread/MessageThread.js';
+import { Conversation } from '../../components/thread/Conversation.js';
 import { TopBar } from '../../components/TopBar.js';
 import { isOutOfTouch, notSyncedText, timeAgo } from '../../constants/activityWording.js';
 import { useClientDetail } from '../../hooks/useClientPage.js';
@@ -14,7 +14,7 @@ import { IntakeTab } from './IntakeTab.js';
 import { LogsTab } from './LogsTab.js';
 import { PlanTab } from './PlanTab.js';
 
-const MessagesTab = ({ detail }) => <MessageThread linkId={detail.client.linkId} />;
+const MessagesTab = ({ detail }) => <Conversation key={detail.client.linkId} linkId={detail.client.linkId} />;
 
 // A tab with `ownList` scrolls by itself, and has no room for the plan's button.
 const TABS = {

@@ -1,6 +1,6 @@
 import { Screen } from '../../components/Screen.js';
 import { SettingsButton } from '../../components/SettingsButton.js';
-import { MessageThread } from '../../components/thread/MessageThread.js';
+import { Conversation } from '../../components/thread/Conversation.js';
 import { TopBar } from '../../components/TopBar.js';
 import { useAccount } from '../../hooks/useSession.js';
 
@@ -13,7 +13,7 @@ export function MessagesScreen() {
   );
   return (
     <Screen scroll={false} header={header}>
-      <MessageThread linkId={link.id} />
+      <Conversation key={link.id} linkId={link.id} />
     </Screen>
   );
 }
