@@ -32,17 +32,17 @@ async function* snapshotOf(names, session) {
 export const datedFileName = (prefix) => `${prefix}-${new Date().toISOString().replace(/[:.]/g, '-')}.backup`;
 
 /** Writes the whole database, media included, as it was at one instant. Gives { documents }. */
-export async function backUp(file) {
+export async function backUp(file, signal) {
   const store = await readStoreInfo();
-  if (!store) throw new SetupError('There is nothing to back up. Check DATA_DIR and MONGO_URI.');
   if (fs.existsSync(file)) throw new SetupError(`${file} is already there. Choose another name.`);
 
   const session = mongoose.connection.getClient().startSession({ snapshot: true });
   try {
     fs.mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
     const header = { format: store.format, takenAt: new Date() };
-    return await writeBackupFile(file, header, snapshotOf(await dataCollectionNames(), session));
+    return await writeBackupFile(file, header, snapshotOf(await dataCollectionNames(), session), signal);
   } catch (cause) {
+    signal?.throwIfAborted();
     throw new SetupError(`No backup was written: ${cause.message}`, { cause });
   } finally {
     await session.endSession();

@@ -35,12 +35,12 @@ async function* encode(header, collections, tally) {
 }
 
 /** Writes `collections`, each `{name, indexes, rawDocuments}`. `file` appears only when it is whole. */
-export async function writeBackupFile(file, header, collections) {
+export async function writeBackupFile(file, header, collections, signal) {
   const partial = `${file}.${process.pid}.partial`;
   const tally = { documents: 0 };
   try {
     const output = createWriteStream(partial, { mode: 0o600, flush: true });
-    await pipeline(encode(header, collections, tally), createGzip({ level: 3 }), output);
+    await pipeline(encode(header, collections, tally), createGzip({ level: 3 }), output, { signal });
     await rename(partial, file);
   } finally {
     await rm(partial, { force: true });
@@ -93,6 +93,9 @@ export async function* readBackupFile(file) {
     }
     if (promised !== documents) throw new Error('it is cut short');
   } catch (cause) {
-    throw new SetupError(`${file} is not a whole backup (${cause.message}). Nothing was changed.`, { cause });
+    const fault = cause.syscall
+      ? `could not be read (${cause.code})`
+      : `is not a whole backup (${cause.message})`;
+    throw new SetupError(`${file} ${fault}. Nothing was changed.`, { cause });
   }
 }

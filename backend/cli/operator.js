@@ -2,11 +2,14 @@ import '../src/config/envFile.js';
 import fs from 'node:fs';
 import path from 'node:path';
 import { withDatabase } from '../src/config/database.js';
+import { hasMongodFolder } from '../src/config/mongodFolder.js';
 import { readSettings } from '../src/config/settings.js';
 import { SetupError } from '../src/config/setupError.js';
 import { ApiError } from '../src/errors.js';
 import { migrate, setRole } from '../src/service.js';
+import { readStoreInfo } from '../src/store/storeInfo.js';
 import { backUp, datedFileName } from './backup.js';
+import { stopRequested } from './command.js';
 import { restore } from './restore.js';
 
 const USAGE = `Usage: npm run operator -- COMMAND
@@ -27,17 +30,17 @@ const changeRoleTo = (role, title) => async (email) => {
   return `${user.email} is ${changed ? 'now' : 'already'} ${title}.${links}`;
 };
 
-async function writeBackup(name, { dataDir }) {
+async function writeBackup(name, { dataDir }, signal) {
   const chosen = name ? callersPath(name) : path.join(dataDir, 'backups');
   const isFolder =
     !name || name.endsWith(path.sep) || fs.statSync(chosen, { throwIfNoEntry: false })?.isDirectory();
   const file = isFolder ? path.join(chosen, datedFileName('coachplan')) : chosen;
-  const { documents } = await backUp(file);
+  const { documents } = await backUp(file, signal);
   return `Backed up ${documents} documents to ${file}`;
 }
 
-async function restoreBackup(name, settings) {
-  const { documents, takenAt, copy } = await restore(callersPath(name), settings);
+async function restoreBackup(name, settings, signal) {
+  const { documents, takenAt, copy } = await restore(callersPath(name), settings, signal);
   const kept = copy ? `\nWhat was there before is in ${copy}` : '';
   return `Restored ${documents} documents from ${takenAt.toISOString()}.${kept}`;
 }
@@ -49,9 +52,29 @@ const COMMANDS = new Map([
   ['restore', restoreBackup],
 ]);
 
+function noDatabase({ mongoUri, dataDir }) {
+  const place = mongoUri ? 'at MONGO_URI' : `in ${dataDir}`;
+  return new SetupError(`No server has kept its data ${place}. Use the server's own DATA_DIR or MONGO_URI.`);
+}
+
 export async function operate([name, argument, ...extra]) {
   const command = COMMANDS.get(name);
   if (!command || extra.length > 0 || (!argument && name !== 'backup')) throw new SetupError(USAGE);
   const settings = readSettings();
-  console.log(await withDatabase(settings, () => command(argument, settings)));
+  // Only a restore may start from nothing. For the others, that means a mistaken setting.
+  const needsData = name !== 'restore';
+  if (needsData && !settings.mongoUri && !hasMongodFolder(settings.dataDir)) throw noDatabase(settings);
+
+  const stop = new AbortController();
+  stopRequested().then(() => stop.abort());
+  const report = await withDatabase(settings, async () => {
+    if (needsData && !(await readStoreInfo())) throw noDatabase(settings);
+    stop.signal.throwIfAborted();
+    return command(argument, settings, stop.signal);
+  }).catch((cause) => {
+    if (cause.name === 'AbortError') throw new SetupError('Stopped. Nothing was changed.');
+    // Ctrl-C also reaches a mongod that this command started.
+    throw stop.signal.aborted ? new SetupError('Stopped before the end. Run the command again.') : cause;
+  });
+  console.log(report);
 }

@@ -2,11 +2,10 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose from 'mongoose';
 import { SetupError } from '../src/config/setupError.js';
-import { idsDeletedSince } from '../src/modules/account/account.service.js';
-import { deleteAccount } from '../src/modules/account/deletion.service.js';
-import { STORE_FORMAT, migrate, startNewEpoch } from '../src/service.js';
+import { eraseDataOf } from '../src/modules/account/deletion.service.js';
+import { STORE_FORMAT, migrate } from '../src/service.js';
 import { EPOCH_CHECK_MS } from '../src/store/followRestores.js';
-import { readStoreInfo, setRestoring } from '../src/store/storeInfo.js';
+import { readStoreInfo, setRestoring, startNewEpoch } from '../src/store/storeInfo.js';
 import { STAGING, backUp, collectionNames, dataCollectionNames, datedFileName } from './backup.js';
 import { readBackupFile } from './backupFile.js';
 
@@ -21,7 +20,7 @@ async function dropStaged() {
 }
 
 /** Loads the whole file beside the live collections, which proves it sound. Gives what it held. */
-async function stage(file) {
+async function stage(file, signal) {
   const staged = { names: [], documents: 0 };
   let [target, batch, batchBytes] = [null, [], 0];
   async function flush() {
@@ -31,6 +30,7 @@ async function stage(file) {
   }
 
   for await (const entry of readBackupFile(file)) {
+    signal?.throwIfAborted();
     if (entry.header) {
       staged.takenAt = entry.header.takenAt;
       if (entry.header.format > STORE_FORMAT) {
@@ -53,19 +53,34 @@ async function stage(file) {
 }
 
 /** Servers answer 503 from here on, so nothing is written between this copy and the swap. */
-async function pauseAndKeepCopy(dataDir) {
+async function pauseAndKeepCopy(dataDir, signal) {
   const store = await readStoreInfo();
   if (!store) return null;
   await setRestoring(true);
-  await sleep(REQUESTS_IN_PROGRESS_MS);
   const copy = path.join(dataDir, 'backups', datedFileName('before-restore'));
   try {
-    await backUp(copy);
+    await sleep(REQUESTS_IN_PROGRESS_MS, null, { signal });
+    await backUp(copy, signal);
   } catch (error) {
     await setRestoring(Boolean(store.restoring));
     throw error;
   }
   return copy;
+}
+
+/**
+ * A backup must not bring back an account that its owner has deleted. The markers go in before the
+ * swap, so that they outlast a restore that is cut short. Gives the accounts' ids.
+ */
+async function carryOverDeletions(takenAt) {
+  const since = new Date(takenAt - CLOCK_MARGIN_MS);
+  const markers = await collection('users')
+    .find({ deletedAt: { $gte: since } })
+    .toArray();
+  for (const marker of markers) {
+    await collection(`${STAGING}users`).replaceOne({ _id: marker._id }, marker, { upsert: true });
+  }
+  return markers.map(({ _id }) => _id);
 }
 
 async function swapIn(names) {
@@ -77,17 +92,19 @@ async function swapIn(names) {
   for (const name of await dataCollectionNames()) if (!names.includes(name)) await collection(name).drop();
 }
 
-/** Replaces the database with a backup. Gives { takenAt, documents, copy }: `copy` holds what was there. */
-export async function restore(file, { dataDir }) {
+/**
+ * Replaces the database with a backup. Gives { takenAt, documents, copy }: `copy` holds what was there.
+ * `signal` calls it off until the swap begins. From there it runs to its end.
+ */
+export async function restore(file, { dataDir }, signal) {
   await dropStaged();
   try {
-    const { names, ...staged } = await stage(file);
-    const copy = await pauseAndKeepCopy(dataDir);
-    const deleted = await idsDeletedSince(new Date(staged.takenAt - CLOCK_MARGIN_MS));
+    const { names, ...staged } = await stage(file, signal);
+    const copy = await pauseAndKeepCopy(dataDir, signal);
+    const deleted = await carryOverDeletions(staged.takenAt);
     await swapIn(names);
     await migrate();
-    // A backup must not bring back an account that its owner has deleted.
-    for (const userId of deleted) await deleteAccount(userId);
+    for (const userId of deleted) await eraseDataOf(userId);
     await startNewEpoch();
     await sleep(2 * EPOCH_CHECK_MS);
     await setRestoring(false);

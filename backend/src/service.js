@@ -15,7 +15,6 @@ import { keptJwtSecret } from './store/storeInfo.js';
 
 export { migrate, STORE_FORMAT } from './migrations/index.js';
 export { setRole } from './modules/links/roles.service.js';
-export { startNewEpoch } from './store/storeInfo.js';
 
 // Longer than a proxy's usual 60 s, so that it never reuses a connection that is being closed.
 const KEEP_ALIVE_MS = 65_000;

@@ -2,7 +2,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { planContent } from '@coachplan/domain';
-import { STORE_FORMAT, migrate, startNewEpoch } from '../src/service.js';
+import { STORE_FORMAT, migrate } from '../src/service.js';
+import { startNewEpoch } from '../src/store/storeInfo.js';
 import {
   PASSWORD,
   SAMPLE_INTAKE,

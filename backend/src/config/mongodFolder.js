@@ -54,6 +54,8 @@ function prepare(dataDir) {
   };
 }
 
+export const hasMongodFolder = (dataDir) => fs.existsSync(path.join(dataDir, 'db'));
+
 /** `DATA_DIR/db`, readable by its owner alone: mongod's files, secret, last port and log. */
 export function openMongodFolder(dataDir) {
   try {
