@@ -112,7 +112,10 @@ export function samplePlan(newId) {
 }
 
 /** A plan of any size. The defaults are a usual one: about 15 kB. */
-export function sizedPlan(newId, { dayTypes = 4, meals = 5, rows = 3, options = 2 } = {}) {
+export function sizedPlan(
+  newId,
+  { dayTypes = 4, meals = 5, rows = 3, options = 2, exercises = 0, products = 0 } = {},
+) {
   const times = (count, make) => Array.from({ length: count }, (_, at) => make(at));
   const meal = (at) =>
     sampleMeal(
@@ -121,6 +124,23 @@ export function sizedPlan(newId, { dayTypes = 4, meals = 5, rows = 3, options = 
       `${String(7 + at).padStart(2, '0')}:30`,
       times(rows, (row) => times(options, (option) => [`Food ${row + 1}.${option + 1}`, `${50 + row} g`])),
     );
+  const exercise = (at) => ({
+    id: newId(),
+    name: `Exercise ${at + 1}`,
+    sets: 3,
+    reps: '10',
+    restSec: 90,
+    howTo: 'Lower slowly.',
+  });
+  const product = (at) => ({
+    id: newId(),
+    store: `Store ${(at % 3) + 1}`,
+    product: `Product ${at + 1}`,
+    brand: 'Own brand',
+    quantity: '500 g',
+    priceCents: 120 + at,
+    barcode: null,
+  });
   return {
     currency: 'EUR',
     note: '',
@@ -130,8 +150,9 @@ export function sizedPlan(newId, { dayTypes = 4, meals = 5, rows = 3, options = 
       weekdays: [1, 2, 3, 4, 5, 6, 7].filter((weekday) => (weekday - 1) % dayTypes === at),
       note: '',
       meals: times(meals, meal),
-      session: null,
+      session:
+        exercises > 0 ? { id: newId(), name: 'Strength', exercises: times(exercises, exercise) } : null,
     })),
-    shopItems: [],
+    shopItems: times(products, product),
   };
 }
