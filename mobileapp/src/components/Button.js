@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { palette, radius, size } from '../constants/theme.js';
 import { Gradient } from './Gradient.js';
 import { Icon } from './Icon.js';
+import { Spinner } from './Spinner.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
@@ -21,7 +21,7 @@ export function Button({ label, icon, variant = 'primary', danger, busy, disable
       {...props}
     >
       <Face style={[styles.face, styles[variant], colours]}>
-        {busy ? <ActivityIndicator aria-hidden size={18} color={color} /> : null}
+        {busy ? <Spinner aria-hidden color={color} /> : null}
         {icon && !busy ? <Icon name={icon} size={18} color={color} /> : null}
         <Text variant={variant === 'text' ? 'strong' : 'cardTitle'} color={color} style={styles.label}>
           {label}

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { palette } from '../constants/theme.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
+import { Spinner } from './Spinner.js';
 import { Text } from './Text.js';
 
 /** Says why there is nothing here, with what to do next as children. */
@@ -28,7 +28,7 @@ export function EmptyState({ icon, title, text, children }) {
 export function Loading() {
   return (
     <View style={styles.centre}>
-      <ActivityIndicator aria-label="Loading" />
+      <Spinner size="large" aria-label="Loading" />
     </View>
   );
 }

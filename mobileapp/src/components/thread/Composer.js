@@ -1,7 +1,6 @@
 import { LIMITS } from '@coachplan/domain';
 import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { palette, size } from '../../constants/theme.js';
 import { usePhotoSending, useVoiceSending } from '../../hooks/useAttachments.js';
 import { useMessageDraft } from '../../hooks/useThread.js';
@@ -9,6 +8,7 @@ import { useToast } from '../../hooks/useToast.js';
 import { Icon } from '../Icon.js';
 import { Notice } from '../Notice.js';
 import { RoundButton } from '../RoundButton.js';
+import { Spinner } from '../Spinner.js';
 import { Text } from '../Text.js';
 import { minutesAndSeconds } from './duration.js';
 import { PermissionPrompt } from './PermissionPrompt.js';
@@ -47,8 +47,7 @@ function RecordingBar({ voice }) {
 }
 
 function PhotoButtons({ photos }) {
-  if (photos.isPreparing)
-    return <ActivityIndicator aria-label="Preparing the photo" style={styles.preparing} />;
+  if (photos.isPreparing) return <Spinner aria-label="Preparing the photo" style={styles.preparing} />;
   const look = { ground: 'none', color: palette.primary };
   return (
     <View style={styles.photoButtons}>

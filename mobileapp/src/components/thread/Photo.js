@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { palette, radius } from '../../constants/theme.js';
 import { usePhoto } from '../../hooks/useMessageMedia.js';
 import { Button } from '../Button.js';
 import { Sheet } from '../Sheet.js';
+import { Spinner } from '../Spinner.js';
 import { Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';
 
@@ -38,7 +38,7 @@ export function Photo({ message }) {
             <Button variant="text" icon="image-outline" label="Load photo" onPress={retry} />
           </>
         ) : (
-          <ActivityIndicator aria-label="Loading photo" />
+          <Spinner aria-label="Loading photo" />
         )}
       </View>
     );

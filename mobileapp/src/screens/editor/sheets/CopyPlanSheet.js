@@ -1,9 +1,9 @@
 import { copyOfPlan } from '@coachplan/domain';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 import { EmptyState, QueryFallback } from '../../../components/EmptyState.js';
 import { Notice } from '../../../components/Notice.js';
 import { Sheet } from '../../../components/Sheet.js';
+import { Spinner } from '../../../components/Spinner.js';
 import { Text } from '../../../components/Text.js';
 import { useApiMutation, useApiQuery } from '../../../hooks/useApi.js';
 import { SearchBox } from '../../clients/SearchBox.js';
@@ -52,9 +52,7 @@ function Sources({ clients }) {
           disabled={fetching.isPending}
           onPress={() => copyFrom(client)}
         >
-          {fetching.isPending && fetching.variables.id === client.id ? (
-            <ActivityIndicator aria-hidden size={18} />
-          ) : null}
+          {fetching.isPending && fetching.variables.id === client.id ? <Spinner aria-hidden /> : null}
         </SheetRow>
       ))}
       {found.length === 0 ? <Text variant="caption">No client matches.</Text> : null}
