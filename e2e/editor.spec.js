@@ -146,7 +146,8 @@ test('duplicating, reordering, choosing a default, copying and deleting keep ids
   await button(page, 'Copy to 1 day type').click();
   await chooseFromMenu(page, 'this meal', 'Delete');
   await expect(button(page, /^Lunch/)).toHaveCount(0);
-  await button(page, 'Undo').click();
+  await expect(page.getByText('Deleted Lunch')).toBeVisible();
+  await button(page, 'Undo the last edit').click();
   await expect(field(page, 'Name of food 2')).toHaveValue('Potato');
   await chooseFromMenu(page, 'this day type', 'Duplicate');
   await expect(field(page, 'Day type name')).toHaveValue('Training midday copy');

@@ -161,11 +161,10 @@ export function duplicatePart(plan, path, newId) {
   return { plan: next, path: `${parentPath(path)}.${copies[0].id}` };
 }
 
-/** Copies a meal, to its place by time, or a workout, in place of any that was there. */
+/** Copies a meal into each day type, to its place by time. */
 export function copyToDayTypes(plan, path, dayTypeIds, newId) {
   return dayTypeIds.reduce((next, dayTypeId) => {
     const copy = withNewIds(partAt(plan, path), newId);
-    if (lastStep(path) === 'session') return setAt(next, `dayTypes.${dayTypeId}.session`, copy);
     return editGroups(next, `dayTypes.${dayTypeId}.meals`, (groups) => {
       const later = groups.findIndex(([{ time }]) => copy.time && time && time > copy.time);
       groups.splice(later < 0 ? groups.length : later, 0, [copy]);

@@ -140,10 +140,7 @@ const EDITS = [
   [/\.items\./, joinFoodAbove],
   [/\.items\./, (draft, path) => addAlternative(draft, path, newId).plan],
   [/\.meals\.[^.]+$/, (draft, path) => addPart(draft, `${path}.items`, newId).plan],
-  [
-    /\.meals\.[^.]+$|session$/,
-    (draft, path) => copyToDayTypes(draft, path, [draft.dayTypes.at(-1).id], newId),
-  ],
+  [/\.meals\.[^.]+$/, (draft, path) => copyToDayTypes(draft, path, [draft.dayTypes.at(-1).id], newId)],
   [/^dayTypes\.[^.]+$/, (draft, path, n) => toggleWeekday(draft, partAt(draft, path).id, 1 + (n % 7))],
 ];
 

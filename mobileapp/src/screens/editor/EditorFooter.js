@@ -8,22 +8,12 @@ import { counted } from '../../constants/wording.js';
 import { useDraftState, useEditor } from './editorContext.js';
 
 function LastStep() {
-  const editor = useEditor();
-  const step = useDraftState(({ lastStep }) => lastStep);
-  if (!step) return null;
-  const text = step.undone ? ['Undone', step.label].filter(Boolean).join(': ') : step.label;
-  return (
-    <View style={[styles.row, styles.step]}>
-      <Text role="status" numberOfLines={2} style={styles.fill}>
-        {text}
-      </Text>
-      <Button
-        variant="text"
-        label={step.undone ? 'Redo' : 'Undo'}
-        onPress={step.undone ? editor.redo : editor.undo}
-      />
-    </View>
-  );
+  const text = useDraftState(({ lastStep }) => lastStep);
+  return text ? (
+    <Text role="status" variant="caption" numberOfLines={2} style={styles.step}>
+      {text}
+    </Text>
+  ) : null;
 }
 
 function ReviewButton() {
@@ -58,6 +48,6 @@ export function EditorFooter() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  step: { marginVertical: -6, paddingLeft: 8 },
+  step: { paddingHorizontal: 8 },
   fill: { flex: 1 },
 });

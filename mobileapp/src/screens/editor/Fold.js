@@ -52,7 +52,7 @@ export function FoldedCard({ accent, ...row }) {
 }
 
 /** An open card's fields, with `actions` and the button that folds it at the foot. */
-export function Unfolded({ path, name, actions, children }) {
+export function OpenCard({ path, name, accent, actions, children }) {
   const editor = useEditor();
   const bringIntoView = useContext(BringIntoView);
   const ref = useRef(null);
@@ -65,30 +65,24 @@ export function Unfolded({ path, name, actions, children }) {
   });
   useEffect(() => onOpened(), []);
   return (
-    <View ref={ref} role="group" aria-label={name} tabIndex={-1} style={styles.unfolded}>
-      {children}
-      <Rule />
-      <View style={styles.foot}>
-        <View style={styles.words}>
-          <ButtonRow>{actions}</ButtonRow>
-        </View>
-        <RoundButton
-          icon="chevron-up"
-          label={`Close ${name}`}
-          aria-expanded
-          ground="none"
-          color={palette.secondary}
-          onPress={() => editor.closeCard(path)}
-        />
-      </View>
-    </View>
-  );
-}
-
-export function OpenCard({ accent, ...content }) {
-  return (
     <Card accent={accent} style={styles.openCard}>
-      <Unfolded {...content} />
+      <View ref={ref} role="group" aria-label={name} tabIndex={-1} style={styles.unfolded}>
+        {children}
+        <Rule />
+        <View style={styles.foot}>
+          <View style={styles.words}>
+            <ButtonRow>{actions}</ButtonRow>
+          </View>
+          <RoundButton
+            icon="chevron-up"
+            label={`Close ${name}`}
+            aria-expanded
+            ground="none"
+            color={palette.secondary}
+            onPress={editor.closeCard}
+          />
+        </View>
+      </View>
     </Card>
   );
 }

@@ -68,12 +68,6 @@ export function createEditor({ clientId, draft, newId, onRefused }) {
     if (message) view.setState({ flagged });
   }
 
-  function travel(path) {
-    if (!path) return;
-    unflag(path);
-    show(path);
-  }
-
   return {
     clientId,
     draft,
@@ -88,9 +82,13 @@ export function createEditor({ clientId, draft, newId, onRefused }) {
       const label = `Deleted ${partTitle(plan(), path)}`;
       change((before) => ({ plan: removePart(before, path) }), { label, path });
     },
-    undo: () => travel(draft.undo()),
-    redo: () => travel(draft.redo()),
-    closeCard: (path) => view.setState({ openPath: path.startsWith('shopItems.') ? 'shopItems' : null }),
+    undo() {
+      const path = draft.undo();
+      if (!path) return;
+      unflag(path);
+      show(path);
+    },
+    closeCard: () => view.setState({ openPath: null }),
     openSheet: (name, path) => view.setState({ sheet: { name, path } }),
     closeSheet: () => view.setState({ sheet: null }),
 

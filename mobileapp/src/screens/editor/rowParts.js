@@ -23,13 +23,13 @@ export function useFieldWidths() {
   };
 }
 
-export function MenuButton({ path, name, ground = 'none' }) {
+export function MenuButton({ path, name }) {
   const editor = useEditor();
   return (
     <RoundButton
       icon="ellipsis-vertical"
       label={`Options for ${name}`}
-      ground={ground}
+      ground="none"
       color={palette.secondary}
       onPress={() => editor.openSheet('menu', path)}
     />

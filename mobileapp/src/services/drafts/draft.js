@@ -161,7 +161,6 @@ export function createDraft({ clientId, shelf, remote, clock, onSettled }) {
     store,
     edit: history.edit,
     undo: history.undo,
-    redo: history.redo,
 
     /** Asks the server what it has, then sends what it lacks. */
     refresh() {

@@ -7,14 +7,13 @@ import { counted } from '../../../constants/wording.js';
 import { useDraftState, useEditor } from '../editorContext.js';
 import { SheetRow } from './SheetRow.js';
 
-/** What copying `part` into a day type would do, where that needs saying. */
-function outcomeIn({ meals, session, weekdays }, part) {
-  if (part.exercises && session) return { detail: `Replaces ${session.name || 'its workout'}` };
-  if (part.items && meals.length >= LIMITS.mealsPerDay) {
+/** What copying `meal` into a day type would do, where that needs saying. */
+function outcomeIn({ meals, weekdays }, meal) {
+  if (meals.length >= LIMITS.mealsPerDay) {
     return { detail: `Full: a day type holds at most ${LIMITS.mealsPerDay} meals`, disabled: true };
   }
-  const hasNamesake = part.items && part.name && meals.some(({ name }) => name === part.name);
-  return { detail: hasNamesake ? `Added beside its own ${part.name}` : weekdayList(weekdays) };
+  const hasNamesake = meal.name && meals.some(({ name }) => name === meal.name);
+  return { detail: hasNamesake ? `Added beside its own ${meal.name}` : weekdayList(weekdays) };
 }
 
 export function CopyToDaysSheet({ path, onClose }) {

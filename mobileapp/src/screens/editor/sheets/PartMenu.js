@@ -37,7 +37,7 @@ function actionsFor(editor, plan, path) {
       });
     }
   }
-  if (['meals', 'session'].includes(kind) && plan.dayTypes.length > 1) {
+  if (kind === 'meals' && plan.dayTypes.length > 1) {
     const onPress = () => editor.openSheet('copyToDays', path);
     actions.push({ title: 'Copy to other day types', icon: 'copy-outline', onPress });
   }
