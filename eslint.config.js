@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import js from '@eslint/js';
 import importPlugin from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
@@ -11,7 +12,15 @@ const oneWay = (layers) =>
 const appLayers = ['navigation', 'screens', 'components', 'hooks', 'services', 'stores', 'constants'];
 const moduleLayers = ['routes', 'controller', 'service', 'model'];
 
+const screenAreas = fs.readdirSync(new URL('mobileapp/src/screens', import.meta.url));
+
 const zones = [
+  ...screenAreas.map((area) => ({
+    target: `mobileapp/src/screens/${area}`,
+    from: 'mobileapp/src/screens',
+    except: [`./${area}`],
+    message: 'What two areas share belongs in components/.',
+  })),
   ...oneWay(appLayers.map((layer) => `mobileapp/src/${layer}`)),
   ...oneWay(moduleLayers.map((layer) => `backend/src/modules/*/*.${layer}.js`)),
   { target: 'mobileapp/src/screens', from: 'mobileapp/src/services', message: 'Go through a hook.' },

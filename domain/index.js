@@ -1,4 +1,5 @@
 // The rules. Their zod schemas are in schemas.js, so that the app can launch without loading zod.
+export * from './src/clientSearch.js';
 export * from './src/dates.js';
 export * from './src/dayView.js';
 export * from './src/lastWeek.js';

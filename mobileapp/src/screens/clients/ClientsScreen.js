@@ -1,9 +1,11 @@
+import { searchOver } from '@coachplan/domain';
 import { useMemo, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { EmptyState, QueryFallback } from '../../components/EmptyState.js';
 import { RoundButton } from '../../components/RoundButton.js';
 import { Screen, listContent } from '../../components/Screen.js';
+import { SearchBox } from '../../components/SearchBox.js';
 import { SettingsButton } from '../../components/SettingsButton.js';
 import { Sheet } from '../../components/Sheet.js';
 import { StaleNotice } from '../../components/StaleNotice.js';
@@ -15,15 +17,18 @@ import { useLiveRefresh } from '../../hooks/useLiveRefresh.js';
 import { ClientRow } from './ClientRow.js';
 import { CodeList } from './CodeList.js';
 import { NewCodeSheet } from './NewCodeSheet.js';
-import { SearchBox } from './SearchBox.js';
 import { CachedDrafts, WaitingDrafts } from './DeviceDrafts.js';
-import { searchOver, waitingFirst } from './clientSearch.js';
 import { CODES_URL } from './codeStatus.js';
 
 const CLIENTS_URL = '/pro/clients';
 const SCREENFUL = 6;
 // Each refresh reads every client's week, so a longer list rests longer between them.
 const restMsFor = (clientCount) => 1000 * Math.ceil((clientCount + 1) / 100);
+
+const urgency = ({ planVersion, unread }) => (planVersion === null ? 2 : Math.sign(unread));
+
+/** Those who wait for a plan, then those who wait for an answer, then the rest, each in the order given. */
+const waitingFirst = (clients) => [...clients].sort((a, b) => urgency(b) - urgency(a));
 
 const renderClient = ({ item }) => <ClientRow client={item} />;
 

@@ -1,13 +1,12 @@
-import { copyOfPlan } from '@coachplan/domain';
+import { copyOfPlan, searchOver } from '@coachplan/domain';
 import { useState } from 'react';
 import { EmptyState, QueryFallback } from '../../../components/EmptyState.js';
 import { Notice } from '../../../components/Notice.js';
+import { SearchBox } from '../../../components/SearchBox.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { Spinner } from '../../../components/Spinner.js';
 import { Text } from '../../../components/Text.js';
 import { useApiMutation, useApiQuery } from '../../../hooks/useApi.js';
-import { SearchBox } from '../../clients/SearchBox.js';
-import { searchOver } from '../../clients/clientSearch.js';
 import { useDraftState, useEditor } from '../editorContext.js';
 import { SheetRow } from './SheetRow.js';
 

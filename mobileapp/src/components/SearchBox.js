@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Icon } from '../../components/Icon.js';
-import { RoundButton } from '../../components/RoundButton.js';
-import { palette, radius } from '../../constants/theme.js';
+import { Icon } from './Icon.js';
+import { RoundButton } from './RoundButton.js';
+import { palette, radius } from '../constants/theme.js';
 
 export function SearchBox({ value, onChangeText }) {
   const [focused, setFocused] = useState(false);

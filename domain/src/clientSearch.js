@@ -16,8 +16,3 @@ export function searchOver(clients) {
     return clients.filter((_, at) => words.every((word) => names[at].includes(word)));
   };
 }
-
-const urgency = ({ planVersion, unread }) => (planVersion === null ? 2 : Math.sign(unread));
-
-/** Those who wait for a plan, then those who wait for an answer, then the rest, each in the order given. */
-export const waitingFirst = (clients) => [...clients].sort((a, b) => urgency(b) - urgency(a));
