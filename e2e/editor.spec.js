@@ -76,7 +76,7 @@ test('a new client gets a copy of another’s plan, with new ids, in at most 7 t
   await button(page, /^New Client/).click();
   await button(page, 'Build plan').click();
   await button(page, 'Start from another plan').click();
-  await button(page, 'Sample Client, Version 1').click();
+  await button(page, 'Sample Client').click();
   await reviewAndPublish(page);
 
   expect(await page.evaluate(() => window.taps)).toBeLessThanOrEqual(7);

@@ -23,14 +23,22 @@ export function createFakeDrafts(plan) {
     }
     if (url.endsWith('/publish')) {
       if (data.revision !== draft.revision) return conflict();
-      const next = { ...planContent(draft.plan), version: versions.length + 1, revision: draft.revision };
+      const next = {
+        ...planContent(draft.plan),
+        version: versions.at(-1).version + 1,
+        revision: draft.revision,
+      };
       if (versions.at(-1).revision !== draft.revision) versions.push(next);
       return ok({ plan: versions.at(-1) });
     }
     if (url.endsWith('/draft')) return ok(draft);
-    if (url.includes('/versions/')) return ok({ plan: versions[url.split('/').at(-1) - 1] });
-    const client = { displayName: 'Sample Client', planVersion: versions.length };
-    return ok({ client, intake: { intolerances: ['Lactose'] } });
+    const named = versions.find(({ version }) => url.endsWith(`/versions/${version}`));
+    if (named) return ok({ plan: named });
+    return ok({
+      client: { displayName: 'Sample Client', planVersion: versions.at(-1).version },
+      intake: { intolerances: ['Lactose'] },
+      versions: versions.map(({ version }) => ({ version })),
+    });
   }
 
   return server;

@@ -9,7 +9,9 @@ import { press } from '../support/press.js';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
-const PLAN = { ...samplePlan(randomUUID), version: 1, effectiveFrom: '2027-01-04' };
+// As a server numbers it after a restore.
+const VERSION = 63_000_001;
+const PLAN = { ...samplePlan(randomUUID), version: VERSION, effectiveFrom: '2027-01-04' };
 const CODE = { code: 'K7M4QX', label: 'Robin', expiresAt: '2027-01-12T12:00:00.000Z', usedAt: null };
 
 const sampleClient = (displayName, more) => ({
@@ -20,7 +22,7 @@ const sampleClient = (displayName, more) => ({
   lastActivityAt: new Date(2027, 0, 6, 11, 55).toISOString(),
   lastSyncedAt: new Date(2027, 0, 6, 11, 55).toISOString(),
   lastSyncedOn: '2027-01-06',
-  planVersion: 1,
+  planVersion: VERSION,
   planSince: '2027-01-04',
   unread: 0,
   week: { done: 1, total: 4 },
@@ -31,7 +33,7 @@ const tickOn = (date, meal) => ({
   table: 'mealCheck',
   opId: randomUUID(),
   deleted: false,
-  payload: { date, mealId: meal.id, planVersion: 1, done: true, updatedAt: `${date}T10:00:00.000Z` },
+  payload: { date, mealId: meal.id, planVersion: VERSION, done: true, updatedAt: `${date}T10:00:00.000Z` },
 });
 
 /** Signs a professional in. Their routes answer from `clients`, and from `records` for the first of them. */
@@ -44,7 +46,7 @@ async function openClients(clients) {
   answerWith(api, '/pro/codes', ({ method }) => (method === 'post' ? CODE : { codes: [] }));
   answerWith(api, url, { client: clients[0], intake: null, versions: [PLAN], firstLogDate: null });
   answerWith(api, `${url}/logs`, () => ({ records: [...records] }));
-  answerWith(api, `${url}/versions/1`, { plan: PLAN });
+  answerWith(api, `${url}/versions/${VERSION}`, { plan: PLAN });
   await launchApp(api, api.addPro());
   await letTimePass(5000);
   return {

@@ -4,7 +4,7 @@ import { PlanReader } from '../../components/PlanReader.js';
 import { longDate } from '../../constants/dateWording.js';
 import { useClientVersion } from '../../hooks/useClientPage.js';
 
-function LivePlan({ client }) {
+function LivePlan({ client, versions }) {
   const query = useClientVersion(client.id, client.planVersion);
   if (!query.data) return <QueryFallback query={query} />;
   const { plan } = query.data;
@@ -12,15 +12,15 @@ function LivePlan({ client }) {
     <>
       <Notice
         tone="success"
-        text={`Version ${plan.version} is live, since ${longDate(plan.effectiveFrom, client.today)}`}
+        text={`Version ${versions.length} is live, since ${longDate(plan.effectiveFrom, client.today)}`}
       />
       <PlanReader plan={plan} />
     </>
   );
 }
 
-export function PlanTab({ detail: { client } }) {
-  if (client.planVersion !== null) return <LivePlan client={client} />;
+export function PlanTab({ detail: { client, versions } }) {
+  if (client.planVersion !== null) return <LivePlan client={client} versions={versions} />;
   return (
     <EmptyState
       icon="restaurant-outline"

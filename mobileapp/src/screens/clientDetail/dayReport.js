@@ -68,11 +68,12 @@ export function dayReport(history, date, client) {
   const followedPlan = (history.recordsOn(date) ?? []).length > bodyEntries.length;
   const hadPlan = client.planSince !== null && date >= client.planSince;
   const day = hadPlan || followedPlan ? dayView(history, date) : null;
-  const begun = history.versions.findLast(({ effectiveFrom }) => effectiveFrom === date);
+  // Versions are named by their place, since the server's numbers leap after a restore.
+  const begun = history.versions.findLastIndex(({ effectiveFrom }) => effectiveFrom === date) + 1;
   const lines = [
     ...(day ? planLines(day, client) : []),
     ...bodyEntries.flatMap(bodyLines),
-    line('change', 'git-commit-outline', begun && `Version ${begun.version} begins`),
+    line('change', 'git-commit-outline', begun > 0 && `Version ${begun} begins`),
   ].filter(Boolean);
   return {
     day,

@@ -15,7 +15,7 @@ function statusOf(draft) {
   const isStuck = trouble || rivals.length > 0 || unreadFields(draft).length > 0;
   if (isStuck && savedTo === 'device') return 'Saved on this device';
   if (isStuck && savedTo === 'nowhere') return 'Not saved';
-  const live = context.live ? `version ${context.live.version} is live` : 'not published';
+  const live = context.live ? `version ${context.versionCount} is live` : 'not published';
   return `${savedTo === 'server' ? 'Draft saved' : 'Saving…'} · ${live}`;
 }
 

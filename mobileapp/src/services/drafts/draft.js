@@ -18,7 +18,8 @@ const isPassing = ({ code, status }) =>
  * One client's draft, kept on the device and on the server. Its `store` holds
  *   plan, unread  the draft, as the domain's `typeInto` takes it. `plan` is null until it has loaded.
  *   settled       the tidy plan as of the last pause in typing, for whatever must read all of it
- *   context       { name, intolerances, live }
+ *   context       { name, intolerances, live, versionCount }. People know the live version by that count: the
+ *                 server's numbers run across professionals, and leap after a restore.
  *   savedTo       'server', 'device', 'nowhere' when both failed, or null while a save is due
  *   trouble       why the last exchange with the server failed
  *   rivals        copies that disagree with this one: [{ plan, revision }] or, from another tab, [{ plan, entry }]
@@ -197,7 +198,9 @@ export function createDraft({ clientId, shelf, remote, clock, onSettled }) {
         if (state().rivals.length > 0 || base.print !== reviewed) return;
         try {
           live = await remote.publish(base.revision);
-          setState({ context: { ...state().context, live } });
+          const { context } = state();
+          const versionCount = context.versionCount + (live.version === context.live?.version ? 0 : 1);
+          setState({ context: { ...context, live, versionCount } });
         } catch (error) {
           if (error.code !== 'draft_conflict') throw error;
           await fetchAndCompare();

@@ -4,11 +4,15 @@ export function draftRemote(call, clientId) {
   return {
     /** { revision, plan, context }. `context` is what the editor shows beside the draft. */
     async fetch(heldLive) {
-      const [draft, { client, intake }] = await Promise.all([call({ url: `${url}/draft` }), call({ url })]);
+      const [draft, { client, intake, versions }] = await Promise.all([
+        call({ url: `${url}/draft` }),
+        call({ url }),
+      ]);
       let live = heldLive?.version === client.planVersion ? heldLive : null;
       if (client.planVersion && !live)
         live = (await call({ url: `${url}/versions/${client.planVersion}` })).plan;
-      const context = { name: client.displayName, intolerances: intake?.intolerances ?? null, live };
+      const intolerances = intake?.intolerances ?? null;
+      const context = { name: client.displayName, intolerances, live, versionCount: versions.length };
       return { ...draft, context };
     },
     async save(baseRevision, plan) {

@@ -145,6 +145,17 @@ test('publishing sends the last keystroke, and never what the review did not sho
   assert.deepEqual([server.versions.length, phone.state().plan.note], [2, 'Unseen']);
 });
 
+test('versions are counted, whatever numbers a restored server gives them', async () => {
+  const server = createFakeDrafts(samplePlan(randomUUID));
+  server.versions[0].version = 63_000_001;
+  const phone = await editOn(server);
+  assert.equal(phone.state().context.versionCount, 1);
+  phone.type('Revised');
+  await phone.draft.publish();
+  await phone.draft.publish();
+  assert.deepEqual([phone.state().context.live.version, phone.state().context.versionCount], [63_000_002, 2]);
+});
+
 test('undo takes back one field’s typing at a time', async () => {
   const { phone } = await setUp();
   const { plan } = phone.state();

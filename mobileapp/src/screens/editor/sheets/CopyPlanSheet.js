@@ -47,7 +47,6 @@ function Sources({ clients }) {
           key={client.id}
           icon="person-circle-outline"
           title={client.displayName}
-          detail={`Version ${client.planVersion}`}
           disabled={fetching.isPending}
           onPress={() => copyFrom(client)}
         >

@@ -56,15 +56,15 @@ function Review({ onClose }) {
   const toast = useToast();
   const plan = useDraftState((state) => state.plan);
   const unread = useDraftState((state) => state.unread);
-  const { name, live } = useDraftState(({ context }) => context);
+  const { name, live, versionCount } = useDraftState(({ context }) => context);
   const tidy = tidyPlan(plan);
   const problems = draftProblems({ plan, unread });
 
   const publishing = useMutation({
     mutationFn: draft.publish,
-    onSuccess({ version }) {
+    onSuccess() {
       queryClient.invalidateQueries();
-      toast.say(`Version ${version} is live for ${name}`);
+      toast.say(`Version ${draft.store.getState().context.versionCount} is live for ${name}`);
     },
   });
   // Given to this call alone, so that a late answer doesn't take away a screen that is in use again.
@@ -82,7 +82,7 @@ function Review({ onClose }) {
       />
     </>
   );
-  const subtitle = live ? `What has changed since version ${live.version}` : `The first plan for ${name}`;
+  const subtitle = live ? `What has changed since version ${versionCount}` : `The first plan for ${name}`;
   return (
     <Sheet title="Review and publish" subtitle={subtitle} footer={footer} onClose={onClose}>
       {problems.length > 0 ? <Problems problems={problems} /> : null}
