@@ -7,6 +7,12 @@ import { createMemoryBackend } from '../../fakes/memoryBackend.js';
 
 const offline = () => Object.assign(new Error('Needs connection'), { code: 'offline' });
 
+/** An answer's body, or its error thrown, as the app's `call` does it. */
+export function bodyOf({ status, data }) {
+  if (status >= 400) throw Object.assign(new Error(data.error.message), data.error, { status });
+  return data;
+}
+
 /**
  * A professional's device over `server`, a `createFakeDrafts()`. Its `network` is 'up', 'down',
  * 'deaf' (saves arrive, their answers don't) or 'portal' (something else answers saves).
@@ -24,10 +30,9 @@ export async function startDevice(server, { backend = createMemoryBackend(), net
   async function call(request) {
     if (isKilled || device.network === 'down') throw offline();
     if (device.network === 'portal' && request.method) return { welcome: true };
-    const { status, data } = server.answer(request);
+    const answer = server.answer(request);
     if (device.network === 'deaf' && request.method) throw offline();
-    if (status >= 400) throw Object.assign(new Error(data.error.message), data.error, { status });
-    return data;
+    return bodyOf(answer);
   }
 
   const drafts = createDrafts({ storage, call, clock, newId: randomUUID });
