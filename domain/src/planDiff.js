@@ -19,6 +19,9 @@ function reporter(changes, place) {
     value(what, before, after) {
       if (shown(before) !== shown(after)) changed(`${what}: ${fromTo(before, after)}`);
     },
+    renamed(before, after) {
+      if (shown(before) !== shown(after)) changed(fromTo(before, after));
+    },
     prose(what, before, after) {
       if (shown(before) === shown(after)) return;
       if (!shown(after)) report('removed')(`${what} removed`);
@@ -42,6 +45,19 @@ function diffList(say, before, after, { plural, titleOf, compare }) {
   for (const part of after) if (held.has(part.id)) compare(held.get(part.id), part);
 }
 
+/** A list of rows that are known by `nameField`. `compare(was, row, name)` notes the rest of a row. */
+function diffRows(say, before, after, { plural, kind, nameField, compare }) {
+  const titleOf = (row) => named(row[nameField], kind);
+  diffList(say, before, after, {
+    plural,
+    titleOf,
+    compare(was, row) {
+      say.renamed(was[nameField], row[nameField]);
+      compare(was, row, titleOf(row));
+    },
+  });
+}
+
 function diffItems(say, before, after) {
   const [heldGroups, groups] = [before, after].map(
     (meal) => new Map(optionGroupsOf(meal).map((group) => [group.optionGroup, group])),
@@ -61,7 +77,7 @@ function diffItems(say, before, after) {
   diffList(say, before.items, after.items, {
     titleOf: (item) => [foodOf(item), shown(item.portion)].filter(Boolean).join(', ') + insteadOf(item),
     compare(was, item) {
-      if (shown(was.food) !== shown(item.food)) say.changed(fromTo(was.food, item.food));
+      say.renamed(was.food, item.food);
       say.value(foodOf(item), was.portion, item.portion);
       if (was.optionGroup !== item.optionGroup) {
         say.changed(`${foodOf(item)} has other alternatives${insteadOf(item)}`);
@@ -80,18 +96,17 @@ function diffMeal(say, before, after) {
 }
 
 function diffSession(say, before, after) {
-  const nameOf = (exercise) => named(exercise.name, 'exercise');
   const work = ({ sets, reps }) => [shown(sets), shown(reps)].filter(Boolean).join(' × ');
   const rest = ({ restSec }) => (restSec === null ? '' : `${restSec} s`);
   say.value('Name', before.name, after.name);
-  diffList(say, before.exercises, after.exercises, {
+  diffRows(say, before.exercises, after.exercises, {
     plural: 'Exercises',
-    titleOf: nameOf,
-    compare(was, exercise) {
-      if (shown(was.name) !== shown(exercise.name)) say.changed(fromTo(was.name, exercise.name));
-      say.value(nameOf(exercise), work(was), work(exercise));
-      say.value(`${nameOf(exercise)}, rest`, rest(was), rest(exercise));
-      say.prose(`${nameOf(exercise)}, how-to`, was.howTo, exercise.howTo);
+    kind: 'exercise',
+    nameField: 'name',
+    compare(was, exercise, name) {
+      say.value(name, work(was), work(exercise));
+      say.value(`${name}, rest`, rest(was), rest(exercise));
+      say.prose(`${name}, how-to`, was.howTo, exercise.howTo);
     },
   });
 }
@@ -114,19 +129,18 @@ function diffDayType(say, before, after) {
 }
 
 function diffShopping(say, before, after) {
-  const nameOf = (item) => named(item.product, 'product');
   const price = ({ priceCents }, currency) => (priceCents === null ? '' : formatMoney(priceCents, currency));
   say.value('Currency', before.currency, after.currency);
-  diffList(say, before.shopItems, after.shopItems, {
+  diffRows(say, before.shopItems, after.shopItems, {
     plural: 'Products',
-    titleOf: nameOf,
-    compare(was, item) {
-      if (shown(was.product) !== shown(item.product)) say.changed(fromTo(was.product, item.product));
+    kind: 'product',
+    nameField: 'product',
+    compare(was, item, name) {
       for (const field of ['store', 'brand', 'quantity', 'barcode']) {
-        say.value(`${nameOf(item)}, ${field}`, was[field], item[field]);
+        say.value(`${name}, ${field}`, was[field], item[field]);
       }
       if (was.priceCents === item.priceCents) return;
-      say.value(`${nameOf(item)}, price`, price(was, before.currency), price(item, after.currency));
+      say.value(`${name}, price`, price(was, before.currency), price(item, after.currency));
     },
   });
 }
