@@ -10,7 +10,6 @@ import { endSession } from '../../src/services/session.js';
 import { createFakeApi } from '../fakes/fakeApi.js';
 import { answerWith, bringForward, killApp, launchApp, letTimePass } from '../support/launchApp.js';
 
-jest.mock('expo-image', () => ({ Image: 'Image' }));
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   requestMediaLibraryPermissionsAsync: jest.fn(),
@@ -20,13 +19,6 @@ jest.mock('expo-image-picker', () => ({
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
-}));
-jest.mock('expo-audio', () => ({
-  ...jest.requireActual('expo-audio/src/RecordingConstants'),
-  getRecordingPermissionsAsync: jest.fn(),
-  requestRecordingPermissionsAsync: jest.fn(),
-  setAudioModeAsync: jest.fn(),
-  useAudioRecorder: jest.fn(),
 }));
 
 const PERMISSIONS = [

@@ -28,6 +28,14 @@ jest.mock('expo-haptics', () => ({
   ImpactFeedbackStyle: { Light: 'light' },
   impactAsync: jest.fn(async () => {}),
 }));
+jest.mock('expo-audio', () => ({
+  ...jest.requireActual('expo-audio/src/RecordingConstants'),
+  getRecordingPermissionsAsync: jest.fn(),
+  requestRecordingPermissionsAsync: jest.fn(),
+  setAudioModeAsync: jest.fn(),
+  useAudioRecorder: jest.fn(),
+}));
+jest.mock('expo-image', () => ({ Image: 'Image' }));
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
   return {
