@@ -4,7 +4,7 @@ import { checkedSettings, printReady, serveWhile } from './cli/serve.js';
 await runCommand(async () => {
   const settings = await checkedSettings();
   await serveWhile(settings, async (service, stopped) => {
-    printReady(service.url, settings);
+    await printReady(service.url, settings);
     await stopped;
   });
 });

@@ -22,7 +22,7 @@ await runCommand(async () => {
   await buildWebIfStale();
 
   await serveWhile(settings, async (service, stopped) => {
-    printReady(settings.publicUrl, settings);
+    await printReady(settings.publicUrl, settings);
     console.log('Anyone on this network can reach the server, over plain HTTP.');
     const expo = startProgram(tool('expo'), ['start', ...process.argv.slice(2)], {
       cwd: appDir,

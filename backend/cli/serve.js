@@ -5,6 +5,7 @@ import { tryPort } from '../src/config/ports.js';
 import { readSettings } from '../src/config/settings.js';
 import { SetupError } from '../src/config/setupError.js';
 import { startService } from '../src/service.js';
+import { readStoreInfo } from '../src/store/storeInfo.js';
 import { stopRequested } from './command.js';
 
 function listenFault({ port, host }, cause) {
@@ -28,17 +29,19 @@ export async function checkedSettings(overrides = {}) {
 }
 
 /** What an operator needs to know once the server is up. */
-export function printReady(url, settings) {
+export async function printReady(url, { smtpUrl, mailFrom, publicUrl, google, trustProxy, dataDir }) {
   const lines = [
     `Ready: ${url}/app/`,
     'To make the first professional, sign up there, then run: npm run operator -- grant-pro EMAIL',
+    !smtpUrl && `SMTP_URL is not set, so mail is saved as .eml files in ${path.join(dataDir, 'mail')}`,
+    smtpUrl && !mailFrom && 'MAIL_FROM is not set, and most mail servers refuse the default sender.',
+    (smtpUrl || google || trustProxy) &&
+      !publicUrl &&
+      `PUBLIC_URL is not set, so reset links and Google sign-in lead to ${url}`,
+    (await readStoreInfo()).restoring &&
+      'A restore has not finished, so requests get 503. If it was cut short, run it again.',
   ];
-  if (!settings.smtpUrl) {
-    lines.push(
-      `SMTP_URL is not set, so mail is saved as .eml files in ${path.join(settings.dataDir, 'mail')}`,
-    );
-  }
-  console.log(lines.join('\n'));
+  console.log(lines.filter(Boolean).join('\n'));
 }
 
 /** Serves while `work(service, stopped)` runs. `stopped` resolves at a stop signal. */

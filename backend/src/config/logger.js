@@ -1,6 +1,5 @@
 import pino from 'pino';
-
-export const LOG_LEVELS = [...Object.keys(pino.levels.values), 'silent'];
+import { LOG_LEVELS } from './settings.js';
 
 /** Drivers and parsers quote the offending data in their messages and attach it to their errors. */
 function withoutUserData(error) {

@@ -1,9 +1,12 @@
 import path from 'node:path';
+import dotenv from 'dotenv';
 import express from 'express';
+import pino from 'pino';
 import { z } from 'zod';
-import { LOG_LEVELS } from './logger.js';
 import { projectRoot } from './paths.js';
 import { SetupError } from './setupError.js';
+
+export const LOG_LEVELS = [...Object.keys(pino.levels.values), 'silent'];
 
 const isHttpOrigin = (text) => /^https?:\/\/[^/?#@\s]+\/?$/i.test(text) && URL.canParse(text);
 
@@ -22,6 +25,11 @@ function toTrustProxy(text, context) {
 const portRule = 'must be a whole number from 0 to 65535';
 const scaleRule = 'must be a number above 0';
 
+// No shell reads `.env`, so `~/plans` there would make a folder called `~`.
+const plainPath = z
+  .string()
+  .regex(/^[^~$'"‘“]/, 'must be a path written out in full, with no ~, $ or quotes');
+
 // No message repeats the value, which may hold a password.
 const variables = z.object({
   PORT: z
@@ -33,12 +41,12 @@ const variables = z.object({
   HOST: z
     .union([z.ipv4(), z.ipv6(), z.hostname()], 'must be an IP address or a host name, with no port')
     .default('127.0.0.1'),
-  DATA_DIR: z.string().default('data'),
+  DATA_DIR: plainPath.default('data'),
   MONGO_URI: z
     .string()
     .regex(/^mongodb(\+srv)?:\/\/\S+$/, 'must look like mongodb://host/database?replicaSet=name')
     .optional(),
-  MONGOD_BIN: z.string().optional(),
+  MONGOD_BIN: plainPath.optional(),
   JWT_SECRET: z.string().min(16, 'must be at least 16 characters, or unset to have one made').optional(),
   PUBLIC_URL: z
     .string()
@@ -65,6 +73,12 @@ const variables = z.object({
 
 export const SETTING_NAMES = Object.keys(variables.shape);
 
+/** The numbers of the lines in a `.env` file that are neither a setting, a comment nor blank. */
+export function strayLines(text) {
+  const isSetting = (line) => SETTING_NAMES.some((name) => name in dotenv.parse(line));
+  return text.split('\n').flatMap((line, at) => (/^\s*(#|$)/.test(line) || isSetting(line) ? [] : at + 1));
+}
+
 /** Settings from environment variables. An empty one counts as unset; a bad one throws a SetupError. */
 export function readSettings(env = process.env) {
   const given = SETTING_NAMES.map((name) => [name, String(env[name] ?? '').trim() || undefined]);
@@ -84,7 +98,7 @@ export function readSettings(env = process.env) {
     publicUrl: data.PUBLIC_URL,
     trustProxy: data.TRUST_PROXY,
     smtpUrl: data.SMTP_URL,
-    mailFrom: data.MAIL_FROM ?? 'Nutrition Coaching Plan <no-reply@localhost>',
+    mailFrom: data.MAIL_FROM,
     google: data.GOOGLE_CLIENT_ID
       ? { clientId: data.GOOGLE_CLIENT_ID, clientSecret: data.GOOGLE_CLIENT_SECRET }
       : null,

@@ -3,6 +3,7 @@ import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import nodemailer from 'nodemailer';
 
+const DEFAULT_SENDER = 'Coaching Plan <no-reply@localhost>';
 const SMTP_TIMEOUTS = { connectionTimeout: 15_000, greetingTimeout: 15_000, socketTimeout: 30_000 };
 const SAVED_MAIL_LIFE_MS = 86_400_000;
 const SAVED_NAME = /^(\d+)-[\da-f-]{36}\.(eml|part)$/;
@@ -22,7 +23,8 @@ export async function sendMail(settings, { to, subject, text }) {
   const transport = nodemailer.createTransport(
     settings.smtpUrl ? { url: settings.smtpUrl, ...SMTP_TIMEOUTS } : { streamTransport: true, buffer: true },
   );
-  const sent = await transport.sendMail({ from: settings.mailFrom, to: { address: to }, subject, text });
+  const from = settings.mailFrom ?? DEFAULT_SENDER;
+  const sent = await transport.sendMail({ from, to: { address: to }, subject, text });
   if (!settings.smtpUrl) await save(mailDir(settings), sent.message);
 }
 

@@ -155,6 +155,7 @@ test('a restore that is killed leaves the server refusing requests, and can be r
   child.kill('SIGKILL');
   await untilGone(child.pid);
   assert.match((await client.get('/plan')).body.error.message, /being restored/);
+  assert.match((await site.start()).output.stdout, /A restore has not finished/);
 
   await succeeds(site.operator('restore', file));
   assert.deepEqual((await ok(client.get('/plan'))).plan, plan);

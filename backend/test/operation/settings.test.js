@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
 import { projectRoot } from '../../src/config/paths.js';
-import { readSettings } from '../../src/config/settings.js';
+import { readSettings, strayLines } from '../../src/config/settings.js';
 
 test('with nothing set, the server is local and trusts no proxy', () => {
   const { port, host, dataDir, trustProxy, google, mongoUri, rateLimitScale } = readSettings({ PORT: ' ' });
@@ -23,10 +23,20 @@ test('settings are read as people write them', () => {
   assert.equal(readSettings({ TRUST_PROXY: 'loopback, 10.0.0.0/8' }).trustProxy, 'loopback, 10.0.0.0/8');
 });
 
+test('a line of .env that sets nothing is found, however the file was saved', () => {
+  const lines = ['\ufeffPORT = 5000', '', '  # Mail', 'export SMTP_URL="smtp://a"', 'HOST='];
+  const mistakes = ['MONGODB_URI=mongodb://a', 'port=5000', 'DATA_DIR plans'];
+  assert.deepEqual(strayLines([...lines, ...mistakes].join('\r\n')), [6, 7, 8]);
+  assert.deepEqual(strayLines(Buffer.from('PORT=5000', 'utf16le').toString()), [1]);
+});
+
 for (const [name, value] of [
   ['PORT', '65536'],
   ['PORT', '80.5'],
   ['HOST', 'localhost:4000'],
+  ['DATA_DIR', '~/plans'],
+  ['DATA_DIR', '$HOME/plans'],
+  ['MONGOD_BIN', '“/opt/mongod”'],
   ['MONGO_URI', 'postgres://user:hunter2@localhost'],
   ['JWT_SECRET', 'hunter2'],
   ['PUBLIC_URL', 'my.example.org'],
