@@ -49,7 +49,8 @@ export function buildApp(settings) {
   app.use(webApp());
   // Any origin may call: access rests on the bearer token, and there are no cookies.
   app.use(helmet(), cors({ exposedHeaders: ['Retry-After'], maxAge: 7200 }), compression(), neverCached);
-  app.use(express.json({ limit: LIMITS.bodyBytes }), storeGate);
+  // Whatever its stated type: a body that went unread would pass for an empty one.
+  app.use(express.json({ limit: LIMITS.bodyBytes, type: (req) => !req.is('multipart') }), storeGate);
 
   app.get('/health', (_req, res) => res.json({ status: 'ok' }));
   for (const routes of MODULES) app.use(routes(settings));

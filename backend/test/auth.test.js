@@ -134,6 +134,14 @@ test('a new name is stored and told to the other side, and nothing else can be s
   assert.deepEqual((await ok(pro.put('/account', {}))).user, user);
 });
 
+test('a body is read as JSON whatever type it states, and never passes for an empty one', async () => {
+  const client = await signUpClient(server);
+  const asCurl = (body) =>
+    client.put('/account', body, { 'content-type': 'application/x-www-form-urlencoded' });
+  assert.equal((await ok(asCurl('{"displayName": "Ana"}'))).user.displayName, 'Ana');
+  assert.equal((await asCurl('displayName=Bea')).body.error.message, 'The body must be a JSON object');
+});
+
 test('an unknown time zone or an empty name is refused by its field', async () => {
   const client = await signUpClient(server);
   const { status, body } = await client.put('/account', { timeZone: 'Mars/Olympus', displayName: ' ' });

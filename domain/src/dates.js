@@ -47,7 +47,8 @@ export const latestDateOnEarth = (instant) => new Date(+instant + 14 * HOUR_MS).
 const zoneFormats = new Map();
 
 function zoneFormat(timeZone) {
-  const key = timeZone.toLowerCase();
+  // Intl ignores the case of ASCII letters alone, and this must accept no name that it wouldn't.
+  const key = timeZone.replace(/[A-Z]/g, (letter) => letter.toLowerCase());
   if (!zoneFormats.has(key)) {
     const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
     zoneFormats.set(key, new Intl.DateTimeFormat('en-US', options));

@@ -62,3 +62,9 @@ test('an instant has the date of the zone that it is read in', () => {
   assert.equal(latestDateOnEarth(Date.parse('2027-01-05T10:00:00Z')), '2027-01-06');
   assert.equal(isTimeZone('Mars/Olympus'), false);
 });
+
+test('a zone is known or not whatever was asked before', () => {
+  assert.equal(isTimeZone('asia/KOLKATA'), true);
+  // The Kelvin sign, whose lower case is a plain k.
+  assert.equal(isTimeZone('Asia/\u212aolkata'), false);
+});

@@ -29,6 +29,7 @@ export function toApiError(error, where) {
   if (error instanceof ApiError) return error;
   // Express and its body parser mark what the caller got wrong.
   if (error?.status === 413) return tooLarge(`A request can be at most ${LIMITS.bodyBytes / 1e6} MB`);
+  if (error?.type === 'entity.parse.failed') return badRequest('The body must be a JSON object');
   if (error?.status === 404) return notFound();
   if (error?.status >= 400 && error.status < 500) return badRequest('The request could not be read');
   if (isDatabaseAway(error)) {
