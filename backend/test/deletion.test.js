@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import mongoose from 'mongoose';
 import { backgroundSettled } from '../src/jobs/background.js';
 import { sweepErasures } from '../src/jobs/erasureSweep.js';
+import { planOf } from '../src/modules/plans/plans.service.js';
 import {
   SAMPLE_INTAKE,
   coachedClient,
@@ -98,12 +99,12 @@ async function assertOnlyMarker({ id }, marks) {
   assert.deepEqual(traces, [{ name: 'users', document: { _id: id, deletedAt } }]);
 }
 
-function breakErasureAt(t, collection, method = 'deleteMany') {
+function breakErasureAt(t, collection) {
   const lost = () => Promise.reject(new Error('Sample interruption'));
-  return t.mock.method(mongoose.models[collection], method, lost).mock;
+  return t.mock.method(mongoose.models[collection], 'deleteMany', lost).mock;
 }
 
-const INTERRUPTIONS = [['signins'], ['records'], ['plans'], ['media.files', 'deleteOne'], ['links']];
+const INTERRUPTIONS = ['signins', 'records', 'plans', 'media.files', 'links'];
 
 for (const role of ['client', 'pro']) {
   test(`a ${role}’s deletion leaves only the id marker, and touches no neighbour`, async () => {
@@ -122,9 +123,9 @@ for (const role of ['client', 'pro']) {
   });
 
   for (const at of INTERRUPTIONS) {
-    test(`a ${role}’s erasure that stops at ${at[0]} is finished by the sweep`, async (t) => {
+    test(`a ${role}’s erasure that stops at ${at} is finished by the sweep`, async (t) => {
       const { [role]: person, marks } = await busyPair();
-      const fault = breakErasureAt(t, ...at);
+      const fault = breakErasureAt(t, at);
       assert.equal(await outcome(person.delete('/account')), '204');
       assert.equal(await outcome(person.get('/account')), '401 account_deleted');
       assert.ok((await tracesOf(marks[role])).length > 1);
@@ -154,6 +155,14 @@ test('check 11: access ends on every device at once, and the email is free', asy
   const fresh = await signUpClient(server, { email });
   assert.notEqual(fresh.id, client.id);
   assert.equal((await ok(fresh.get('/plan'))).plan, null);
+});
+
+test('a deleted client’s plan leaves the server’s memory too', async () => {
+  const { client, plan } = await coachedClient(server);
+  const { epoch } = await ok(client.get('/logs/changes'));
+  assert.deepEqual((await planOf(epoch, client.id, plan.version)).dayTypes, plan.dayTypes);
+  await ok(client.delete('/account'));
+  assert.equal(await planOf(epoch, client.id, plan.version), undefined);
 });
 
 test('when a professional goes, clients keep plans and logs, without the author, in every process', async (t) => {

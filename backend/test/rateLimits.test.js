@@ -26,7 +26,7 @@ async function expectTimes(times, expected, send) {
 }
 
 /** A try that was right is taken off the count just after its answer. */
-const settledAt = (name, hits) => eventually(() => counts().findOne({ _id: new RegExp(`^${name}:`), hits }));
+const settledAt = (name, hits) => eventually(() => counts().findOne({ _id: new RegExp(`:${name}$`), hits }));
 
 test('ten wrong passwords lock an account for 15 minutes, from any address, and right ones do not count', async () => {
   const { email } = await signUpClient(server);

@@ -10,12 +10,13 @@ const hashOf = (key) => createHash('sha256').update(key).digest('base64url');
 
 /** Drops what every limit has counted for this key. */
 export const forgetRateCounts = (key, session) =>
-  RateCount.deleteMany({ _id: new RegExp(`:${hashOf(key)}$`) }, { session });
+  RateCount.deleteMany({ _id: new RegExp(`^${hashOf(key)}:`) }, { session });
 
 /** A fixed-window store for express-rate-limit that all processes share. */
 export class RateLimitStore {
   constructor(name) {
-    this.prefix = `${name}:`;
+    // express-rate-limit tells two limits on one key apart by this.
+    this.prefix = name;
   }
 
   init({ windowMs }) {
@@ -23,7 +24,7 @@ export class RateLimitStore {
   }
 
   filterFor(key) {
-    return { _id: this.prefix + hashOf(key) };
+    return { _id: `${hashOf(key)}:${this.prefix}` };
   }
 
   async increment(key) {

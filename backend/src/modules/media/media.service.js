@@ -1,11 +1,13 @@
 import { createHash } from 'node:crypto';
 import { notFound } from '../../errors.js';
+import { findAll } from '../../store/defineModel.js';
 import { inTransaction } from '../../store/transaction.js';
 import { holdLink, requireOwnLink } from '../links/links.service.js';
 import { inspect } from './inspect.js';
 import { MediaChunk, MediaFile } from './media.model.js';
 
 const CHUNK_BYTES = 255 * 1024;
+const FILES_AN_ERASURE = 1000;
 
 const chunksOf = (key, bytes) =>
   Array.from({ length: Math.ceil(bytes.length / CHUNK_BYTES) }, (_, n) => ({
@@ -67,9 +69,12 @@ export async function* streamMedia(key, { start, end, chunkSize }) {
 
 /** Call it once the links have ended. Chunks go before their file, so a second run finishes a broken one. */
 export async function eraseMediaOfLinks(linkIds) {
-  const files = MediaFile.find({ 'metadata.linkId': { $in: linkIds } }, '_id').lean();
-  for await (const { _id } of files.cursor()) {
-    await MediaChunk.deleteMany({ files_id: _id });
-    await MediaFile.deleteOne({ _id });
+  const ofLinks = { 'metadata.linkId': { $in: linkIds } };
+  for (;;) {
+    const files = await findAll(MediaFile, ofLinks, { projection: { _id: 1 }, limit: FILES_AN_ERASURE });
+    if (files.length === 0) return;
+    const keys = { $in: files.map(({ _id }) => _id) };
+    await MediaChunk.deleteMany({ files_id: keys });
+    await MediaFile.deleteMany({ _id: keys });
   }
 }

@@ -6,7 +6,8 @@ import { Draft, Plan, PlanList, planId } from './plans.model.js';
 
 // In characters of JSON. A parsed plan and its index take a few times that.
 const CACHE_SIZE = 8_000_000;
-const CACHE_LIFE_MS = 3_600_000;
+// Short, since this is how long another process can hold a deleted client's plan.
+const CACHE_LIFE_MS = 60_000;
 
 const lookUpLists = coalesce((clientIds) => findByIds(PlanList, clientIds));
 
@@ -30,10 +31,11 @@ const contents = new LRUCache({
 async function contentOf(epoch, clientId, version) {
   const id = planId(clientId, version);
   const key = `${epoch}|${id}`;
-  if (contents.has(key)) return contents.get(key);
+  const cached = contents.get(key);
+  if (cached) return cached;
   const stored = (await lookUpContents(id)).get(id);
   if (!stored) return undefined;
-  const content = { json: stored.content, parsed: null };
+  const content = { clientId, json: stored.content, parsed: null };
   contents.set(key, content);
   return content;
 }
@@ -81,6 +83,7 @@ export async function erasePlansOf(userId) {
   await Draft.deleteMany({ $or: [{ proId: userId }, { clientId: userId }] });
   await PlanList.deleteOne({ _id: userId });
   await Plan.deleteMany({ clientId: userId });
+  for (const [key, { clientId }] of [...contents]) if (clientId === userId) contents.delete(key);
   await PlanList.updateMany(
     { 'versions.proId': userId },
     { $unset: { 'versions.$[theirs].proId': 1 } },
