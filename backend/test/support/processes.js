@@ -60,8 +60,8 @@ export function installation(t, sharedEnv = {}) {
     return { child, output, ended: once(child, 'close').then(([code]) => ({ code, ...output })) };
   }
 
-  async function start(env) {
-    const { child, output, ended } = run('backend/server.js', [], env);
+  async function start(env, script = 'backend/server.js') {
+    const { child, output, ended } = run(script, [], env);
     const url = await new Promise((resolve, reject) => {
       child.stdout.on('data', () => {
         const ready = /Ready: (\S+)\/app\//.exec(output.stdout);

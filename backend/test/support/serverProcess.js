@@ -33,11 +33,12 @@ export async function forkServer(script, env) {
   };
 }
 
-/** A further process of the service, on the database of a `startTestServer`. */
-export const startServerProcess = ({ settings }, env = {}) =>
+/** A further process of the service, on the database of a `startTestServer`, with arguments like its. */
+export const startServerProcess = ({ settings }, env = {}, overrides = {}) =>
   forkServer(new URL('./serviceChild.js', import.meta.url), {
     PORT: '0',
     MONGO_URI: settings.mongoUri,
     DATA_DIR: settings.dataDir,
+    OVERRIDES: JSON.stringify(overrides),
     ...env,
   });

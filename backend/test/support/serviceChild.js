@@ -3,7 +3,7 @@ import { openDatabase } from '../../src/config/database.js';
 import { readSettings } from '../../src/config/settings.js';
 import { startService } from '../../src/service.js';
 
-const settings = readSettings(process.env);
+const settings = { ...readSettings(process.env), ...JSON.parse(process.env.OVERRIDES) };
 const database = await openDatabase(settings);
 const service = await startService(settings);
 
