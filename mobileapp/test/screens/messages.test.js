@@ -10,17 +10,6 @@ import { endSession } from '../../src/services/session.js';
 import { createFakeApi } from '../fakes/fakeApi.js';
 import { answerWith, bringForward, killApp, launchApp, letTimePass } from '../support/launchApp.js';
 
-jest.mock('expo-image-picker', () => ({
-  requestCameraPermissionsAsync: jest.fn(),
-  requestMediaLibraryPermissionsAsync: jest.fn(),
-  launchCameraAsync: jest.fn(),
-  launchImageLibraryAsync: jest.fn(),
-}));
-jest.mock('expo-image-manipulator', () => ({
-  ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
-}));
-
 const PERMISSIONS = [
   ImagePicker.requestCameraPermissionsAsync,
   ImagePicker.requestMediaLibraryPermissionsAsync,
@@ -167,6 +156,41 @@ test('a held voice note is recorded as AAC, and sent on release', async () => {
   });
   expect(uploads).toMatchObject([{ type: 'audio/mp4', name: expect.stringMatching(/\.m4a$/) }]);
   expect(sent).toMatchObject([{ kind: 'voice', durationSec: 4 }]);
+});
+
+/** Sends a voice note and plays it. Gives the player, whose `report(status)` is the phone's own. */
+async function playNote() {
+  const player = { play: jest.fn(), pause: jest.fn(), remove() {}, release: jest.fn() };
+  player.addListener = (_, listener) => {
+    player.report = (status) => act(() => listener(status));
+    return { remove() {} };
+  };
+  Audio.createAudioPlayer.mockReturnValue(player);
+  await openMessages({ granted: true });
+  await holdFor(4000);
+  await letGo();
+  await press('Play voice note, 0:04');
+  return player;
+}
+
+test('a voice note plays from a local M4A file, and lets go of its player at the end', async () => {
+  const player = await playNote();
+  expect(Audio.createAudioPlayer.mock.lastCall[0].uri).toMatch(/^file:.*\.m4a$/);
+  expect(Audio.setAudioModeAsync).toHaveBeenLastCalledWith({
+    playsInSilentMode: true,
+    allowsRecording: false,
+  });
+  player.report({ currentTime: 2 });
+  expect(screen.getByText('0:02')).toBeOnTheScreen();
+  player.report({ didJustFinish: true });
+  expect(await button('Play voice note, 0:04')).toBeOnTheScreen();
+  expect(player.release).toHaveBeenCalledTimes(1);
+});
+
+test('a voice note that the phone cannot decode says so, and what to do', async () => {
+  const player = await playNote();
+  player.report({ error: 'Cannot Open' });
+  expect(screen.getByText(/cannot play that voice note. Ask for it in writing/)).toBeOnTheScreen();
 });
 
 test('recording stops at three minutes, and waits to be sent', async () => {

@@ -10,6 +10,10 @@ export async function takeAudio(stop, { recording }) {
   await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: recording });
 }
 
+// Some browsers record only WebM, which an iPhone doesn't decode.
+const UNPLAYABLE =
+  'This device cannot play that voice note. Ask for it in writing, or open it on a computer.';
+
 const AT_REST = { phase: 'idle', seconds: 0, error: null };
 
 /**
@@ -39,7 +43,7 @@ export function createPlayback(onChange) {
   function play(media) {
     player = createAudioPlayer({ uri: media.uri }, { updateInterval: 250 });
     const updates = player.addListener('playbackStatusUpdate', ({ error, didJustFinish, currentTime }) => {
-      if (error) stop('This device cannot play that voice note');
+      if (error) stop(UNPLAYABLE);
       else if (didJustFinish) stop();
       else set({ seconds: currentTime });
     });
