@@ -2,18 +2,13 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { useConnectionStore } from '../stores/connection.js';
 import { isSignedOutCode } from './api.js';
-import { API_URL } from './serverAddress';
 import { openSocket } from './socket.js';
 
 const SERVER_EVENTS = ['plan:updated', 'logs:changed', 'account:changed', 'message:new', 'message:read'];
 const REJOIN_DELAY_MS = 5000;
 
-// NetInfo would otherwise poll an address of Google's.
-NetInfo.configure({
-  reachabilityUrl: `${API_URL}/health`,
-  reachabilityMethod: 'GET',
-  reachabilityTest: async (response) => response.status === 200,
-});
+// NetInfo would otherwise poll an address of Google's. Our own requests show whether the server answers.
+NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /**
  * Passes the server's socket events on to `events`, and emits `wake` whenever something may have been
