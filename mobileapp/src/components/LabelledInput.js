@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { palette, radius } from '../constants/theme.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
   return message ? (
     <Text role="alert" variant="caption" color={palette.error}>
       {message}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, tones } from '../constants/theme.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
@@ -13,6 +14,7 @@ const ICONS = {
 
 /** A tinted line of text, with any actions as children. Draws nothing without `text`. */
 export function Notice({ text, tone = 'info', icon = ICONS[tone], children }) {
+  useAnnouncement(tone === 'error' && text);
   if (!text) return null;
   const { color, tint } = tones[tone];
   return (

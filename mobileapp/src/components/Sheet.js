@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radius, size } from '../constants/theme.js';
+import { Overlay } from './Overlay.js';
 import { Rise } from './Rise.js';
 import { RoundButton } from './RoundButton.js';
 import { Text } from './Text.js';
@@ -9,14 +10,8 @@ import { Text } from './Text.js';
 export function Sheet({ title, subtitle, footer, onPage, onClose, children }) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <Overlay label={title} onClose={onClose}>
+      <View style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Rise style={[styles.sheet, onPage && styles.onPage, { paddingBottom: bottom + size.gutter }]}>
           <View style={styles.header}>
@@ -37,8 +32,8 @@ export function Sheet({ title, subtitle, footer, onPage, onClose, children }) {
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Rise>
-      </KeyboardAvoidingView>
-    </Modal>
+      </View>
+    </Overlay>
   );
 }
 

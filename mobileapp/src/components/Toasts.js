@@ -2,10 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { palette, radius, shadows } from '../constants/theme.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { Text } from './Text.js';
 
 const drawnIn = (backgroundColor) =>
   function ToastLine({ text1, isVisible }) {
+    useAnnouncement(isVisible && text1);
     if (!isVisible) return null;
     return (
       <View role="alert" style={[styles.toast, { backgroundColor }]}>

@@ -4,6 +4,7 @@ import { Icon } from '../components/Icon.js';
 import { Text } from '../components/Text.js';
 import { Touchable } from '../components/Touchable.js';
 import { palette, radius, shadows, size } from '../constants/theme.js';
+import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen.js';
 
 const ICONS = {
   Today: 'restaurant',
@@ -15,6 +16,8 @@ const ICONS = {
 
 /** A tab's `tabBarBadge` option is its unread count. */
 export function TabBar({ state, descriptors, navigation, insets }) {
+  // It would ride on top of the keyboard.
+  if (useIsKeyboardOpen()) return null;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + 8 }]}>
       <View role="tablist" style={styles.tabs}>

@@ -2,7 +2,9 @@ import axios from 'axios';
 import { NEEDS_CONNECTION } from '../constants/wording.js';
 import { API_URL } from './serverAddress';
 
-const http = axios.create({ baseURL: API_URL, timeout: 15_000, validateStatus: () => true });
+const TIMEOUT_MS = 15_000;
+
+const http = axios.create({ baseURL: API_URL, timeout: TIMEOUT_MS, validateStatus: () => true });
 
 /**
  * Sends an axios request as one sign-in, so that a late request can never go out as the next user.
@@ -10,11 +12,13 @@ const http = axios.create({ baseURL: API_URL, timeout: 15_000, validateStatus: (
  */
 export const createTransport = (token) => async (request) => {
   const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+  const deadline = Date.now() + (request.timeout ?? TIMEOUT_MS);
   try {
     const { status, data } = await http.request({ ...request, headers });
     return { status, data };
   } catch (cause) {
-    const timedOut = cause.code === 'ECONNABORTED' || cause.code === 'ETIMEDOUT';
+    // Android reports a timeout as a network error.
+    const timedOut = ['ECONNABORTED', 'ETIMEDOUT'].includes(cause.code) || Date.now() >= deadline;
     throw Object.assign(new Error(NEEDS_CONNECTION, { cause }), { kind: timedOut ? 'timeout' : 'offline' });
   }
 };
