@@ -2,7 +2,7 @@
 // await launchApp(api, api.addLinkedClient(samplePlan(randomUUID)));
 // fireEvent.press(await screen.findByRole('checkbox', { name: /Lunch/ }));
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, configure, render } from '@testing-library/react-native';
+import { act, cleanupAsync, configure, render } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '../../src/App.js';
 import { beginSession, restoreSession } from '../../src/services/session.js';
@@ -51,7 +51,7 @@ export async function killApp() {
     useSessionStore.setState(useSessionStore.getInitialState());
     await scope?.close();
   });
-  cleanup();
+  await cleanupAsync();
 }
 
 export async function setOnline(isConnected) {
