@@ -2,12 +2,19 @@ import { useQuery } from '@tanstack/react-query';
 import { useScope } from './useSession.js';
 import { useToast } from './useToast.js';
 
-/** [value, save] for a value kept on this phone only. It is undefined until read, and null when unset. */
+/**
+ * [value, save] for a value kept on this phone only. It is undefined until read, and null when unset or
+ * damaged. A sign-out clears it, unless its key starts with `preferences/`.
+ */
 export function useStoredValue(key) {
   const { storage, queryClient } = useScope();
   const toast = useToast();
   const queryKey = ['stored', key];
-  const { data } = useQuery({ queryKey, queryFn: () => storage.get(key), staleTime: 'static' });
+  const { data } = useQuery({
+    queryKey,
+    queryFn: () => storage.get(key).catch(() => null),
+    staleTime: 'static',
+  });
   const save = (value) => {
     queryClient.setQueryData(queryKey, value);
     storage.set(key, value).catch(() => {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { samplePlan } from '@coachplan/domain/samples';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { endSession } from '../../src/services/session.js';
 import { createFakeApi } from '../fakes/fakeApi.js';
 import { device } from '../support/device.js';
 import { answerWith, killApp, launchApp, letTimePass, setOnline } from '../support/launchApp.js';
@@ -13,6 +14,12 @@ async function press(name) {
 }
 
 const keysOf = async ({ user }) => (await AsyncStorage.getAllKeys()).filter((key) => key.includes(user.id));
+// Testing Library's matchers know only the iOS switch, and Android's names its state `on`.
+function isOn(label) {
+  const { value, on } = screen.getByLabelText(label).props;
+  return value ?? on;
+}
+
 const welcome = () => screen.findByRole('button', { name: 'Continue with Google' });
 
 let api, client;
@@ -42,19 +49,22 @@ test('a professional has no link to end, and only the message toggle', async () 
   await press('Settings');
   expect(screen.getByRole('button', { name: 'Delete account' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Unlink' })).toBeNull();
-  expect(screen.getAllByRole('switch')).toEqual([screen.getByRole('switch', { name: 'New messages' })]);
+  expect(screen.queryByLabelText('Plan updates')).toBeNull();
+  expect(isOn('New messages')).toBe(true);
 });
 
-test('each notification toggle is kept on the phone', async () => {
+test('a notification toggle outlives a sign-out and a restart, and goes with the account', async () => {
   await launchApp(api, client);
   await press('Settings');
-  fireEvent.press(screen.getByRole('switch', { name: 'Plan updates' }));
+  fireEvent.press(screen.getByText('Plan updates'));
   await letTimePass();
+  await act(() => endSession());
   await killApp();
-  await launchApp(api);
+  await launchApp(api, client);
   await press('Settings');
-  expect(screen.getByRole('switch', { name: 'Plan updates' })).not.toBeChecked();
-  expect(screen.getByRole('switch', { name: 'New messages' })).toBeChecked();
+  expect([isOn('Plan updates'), isOn('New messages')]).toEqual([false, true]);
+  await act(() => endSession('account_deleted'));
+  expect(await keysOf(client)).toEqual([]);
 });
 
 test('unlinking asks first, and needs a connection', async () => {

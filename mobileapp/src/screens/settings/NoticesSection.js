@@ -1,20 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
+import { Switch } from 'react-native-paper';
 import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
-import { palette } from '../../constants/theme.js';
 import { useNoticeSettings } from '../../hooks/useNoticeSettings.js';
 import { Row, Section } from './rows.js';
 
-// The whole row is the control. The platform's switch would be a second, smaller one inside it.
+// A thumb may press anywhere on the row. Keyboards and screen readers stop at the switch alone.
 function SwitchRow({ on, onChange, ...row }) {
   return (
-    <Touchable role="switch" aria-label={row.label} aria-checked={on} onPress={() => onChange(!on)}>
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!on)}>
       <Row {...row}>
-        <View style={[styles.track, on && styles.trackOn]}>
-          <View style={styles.thumb} />
-        </View>
+        {/* A phone's switch doesn't read `aria-label`. */}
+        <Switch accessibilityLabel={row.label} value={on} onValueChange={onChange} />
       </Row>
-    </Touchable>
+    </Pressable>
   );
 }
 
@@ -34,9 +32,4 @@ export function NoticesSection({ role }) {
   );
 }
 
-const styles = StyleSheet.create({
-  track: { width: 46, padding: 3, borderRadius: 14, backgroundColor: palette.secondary },
-  trackOn: { alignItems: 'flex-end', backgroundColor: palette.primary },
-  thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: palette.card },
-  note: { paddingBottom: 10 },
-});
+const styles = StyleSheet.create({ note: { paddingBottom: 10 } });

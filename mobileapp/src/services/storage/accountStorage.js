@@ -3,6 +3,7 @@ import { createQueue } from '../tasks.js';
 const FORMAT = 1;
 const FORMAT_KEY = 'cp/format';
 const UNSENT = 'unsent/';
+const PREFERENCES = 'preferences/';
 // Set before an account's first write and removed first by a clear. Its absence tells another tab
 // that the session has ended, and the next launch that a clear was cut short.
 const IN_USE = 'in-use';
@@ -36,7 +37,8 @@ function accountStorage({ backend, inTurn, accountId, session, endSession }) {
   const ownKey = (key) => (key?.startsWith(prefix) ? key.slice(prefix.length) : null);
   const isUnsent = (key) => key.startsWith(UNSENT);
   const ownKeys = async () => (await backend.getAllKeys()).map(ownKey).filter((key) => key && key !== IN_USE);
-  const cacheKeys = async () => (await ownKeys()).filter((key) => !isUnsent(key));
+  const cacheKeys = async () =>
+    (await ownKeys()).filter((key) => !isUnsent(key) && !key.startsWith(PREFERENCES));
   const removeKeys = (keys) => keys.length > 0 && backend.multiRemove(keys.map(full));
 
   let hasStarted = false;
