@@ -47,8 +47,8 @@ test('bought ticks work offline, outlive a reload, stay on the phone and can be 
   await expect(totalAt(page, 'Market')).toContainText('€4.70');
 
   await page.context().setOffline(false);
-  await press(page, 'Clear');
   await press(page, 'Clear ticks');
+  await press(page, 'Clear');
   await expect(page.getByText('0 of 3 bought')).toBeVisible();
   expect((await ok(client.get('/logs/changes'))).records).toEqual([]);
 });

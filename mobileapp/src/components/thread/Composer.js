@@ -99,7 +99,7 @@ export function Composer({ linkId, send }) {
       <View style={styles.row}>
         {voice.phase === 'idle' ? (
           <>
-            <PhotoButtons photos={photos} />
+            {text ? null : <PhotoButtons photos={photos} />}
             <TextInput
               multiline
               aria-label="Message"
@@ -110,7 +110,7 @@ export function Composer({ linkId, send }) {
               onFocus={() => setFocused(true)}
               onBlur={() => setFocused(false)}
               {...(IS_WEB && { rows: 1, onKeyPress: sendOnEnter })}
-              style={[styles.pill, styles.input, isFocused && styles.focused]}
+              style={[styles.pill, styles.input, text && styles.wide, isFocused && styles.focused]}
             />
           </>
         ) : (
@@ -143,7 +143,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: size.target,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     borderRadius: size.target / 2,
     borderWidth: 1.5,
     borderColor: palette.inputBorder,
@@ -160,6 +160,7 @@ const styles = StyleSheet.create({
     // A phone's input grows with its text by itself.
     ...(IS_WEB && { fieldSizing: 'content' }),
   },
+  wide: { marginLeft: 10 },
   focused: { borderColor: palette.deep },
   recording: {
     flexDirection: 'row',

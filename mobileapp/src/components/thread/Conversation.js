@@ -1,6 +1,6 @@
 import { localDate } from '@coachplan/domain';
 import { useRef, useState } from 'react';
-import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { size } from '../../constants/theme.js';
 import { useThread } from '../../hooks/useThread.js';
 import { Button } from '../Button.js';
@@ -11,6 +11,7 @@ import { ThreadEntry } from './ThreadEntry.js';
 
 const NEAR_NEWEST_PX = 80;
 const HOLD_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_NEWEST_PX };
+const KEYBOARD_STOP = Platform.select({ web: 0 });
 
 const dateOf = (message) => message && localDate(new Date(message.createdAt));
 
@@ -48,16 +49,16 @@ export function Conversation({ linkId }) {
         </View>
       ) : null}
       {list.length === 0 ? (
-        <View style={styles.empty}>
+        <ScrollView tabIndex={KEYBOARD_STOP} contentContainerStyle={styles.empty}>
           <NothingListed thread={thread} />
-        </View>
+        </ScrollView>
       ) : (
         <FlatList
           ref={listRef}
           inverted
           role="region"
           aria-label="Messages, newest first"
-          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          tabIndex={KEYBOARD_STOP}
           data={list}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => (
@@ -87,6 +88,6 @@ export function Conversation({ linkId }) {
 const styles = StyleSheet.create({
   conversation: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
   notice: { paddingHorizontal: size.gutter },
-  empty: { flex: 1, overflow: 'hidden' },
+  empty: { flexGrow: 1 },
   list: { paddingHorizontal: size.gutter, paddingVertical: 4 },
 });
