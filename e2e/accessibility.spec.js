@@ -76,7 +76,7 @@ test('a new client’s screens, all empty', async ({ server, openApp }) => {
   await press(page, 'Settings');
   await audit(page, 'Not linked');
   await press(page, 'Back');
-  await press(page, 'Weight');
+  await press(page, 'Record your weight');
   await audit(page, 'No entries, add your first weight');
   await press(page, 'Back');
 
@@ -134,7 +134,7 @@ test('Shopping, Weight, Messages and Settings', async ({ server, openApp }) => {
   const page = await openApp(client, { ...STILL, path: '/app/shopping', permissions: ['microphone'] });
   await page.getByRole('checkbox', { name: 'Oats' }).click();
   await audit(page, '1 of 3 bought');
-  await auditOpened(page, 'Clear');
+  await auditOpened(page, 'Clear ticks');
 
   await openTab(page, 'Weight');
   await audit(page, page.getByTestId('trend-chart'));
@@ -156,7 +156,7 @@ test('Shopping, Weight, Messages and Settings', async ({ server, openApp }) => {
   await audit(page, 'Failed');
   await auditOpened(page, 'Open photo');
 
-  await press(page, /Settings/);
+  await press(page, 'Settings');
   await audit(page, 'Notifications');
   for (const name of ['Edit name', 'Unlink', 'Sign out', 'Delete account']) await auditOpened(page, name);
   await press(page, 'Change professional');

@@ -1,4 +1,4 @@
-import { coachedClient, expect, signUpClient, test } from './support/index.js';
+import { PASSWORD, coachedClient, expect, newEmail, signUpClient, test } from './support/index.js';
 
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const field = (scope, name) => scope.getByLabel(name, { exact: true });
@@ -142,6 +142,19 @@ test('sign-in and sign-up errors show inline, and keep what was typed', async ({
   await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue(client.email);
   await signIn(page, { ...client, email: `${client.email.toUpperCase()} ` });
   await expect(page.getByText('No plan yet, enter your code')).toBeVisible();
+});
+
+test('sign-up takes over the email typed at sign-in, and works by Enter alone', async ({ openApp }) => {
+  const email = newEmail();
+  const page = await openApp(null, { path: '/app/sign-in' });
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await button(page, 'New here? Sign up').click();
+  await expect(page).toHaveURL('/app/sign-up');
+  await expect(button(page, 'Forgot password')).toBeVisible();
+  await field(page, 'Name').pressSequentially('Sample Person\n');
+  await page.keyboard.type(`\n${PASSWORD}\n`);
+  await button(page, 'Settings').click();
+  await expect(page.getByText(email)).toBeVisible();
 });
 
 test('the Google button explains a server that does not offer it, and no connection', async ({ openApp }) => {

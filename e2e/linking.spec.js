@@ -68,6 +68,11 @@ test('a pasted code is tidied, and with an intake it leads to Today (case 7)', a
   const page = await openApp(client);
   await page.getByLabel('Link code').pressSequentially('ko');
   await expect(page.getByRole('alert')).toHaveText('Codes never contain “O”');
+  // A tap on the first box must not put the next character before the K.
+  await page.getByLabel('Link code').click({ position: { x: 1, y: 20 } });
+  await page.keyboard.type('7');
+  await expect(page.getByLabel('Link code')).toHaveValue('K7');
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await page.keyboard.insertText(` ${code.slice(0, 3)}-${code.slice(3)} `.toLowerCase());
   await expect(page.getByLabel('Link code')).toHaveValue(code);
   await page.keyboard.press('Enter');
@@ -113,6 +118,28 @@ test('changing professional is confirmed before the code is spent', async ({ ser
   await press(page, 'Link');
   await press(page, 'Change professional');
   await expect(page.getByText('It will appear here as soon as Second Sample publishes it.')).toBeVisible();
+});
+
+test('the first intake leads to a missing answer, and can be put off after a question', async ({
+  server,
+  openApp,
+}) => {
+  const [client, pro] = await Promise.all([signUpClient(server), signUpPro(server)]);
+  const page = await openApp(client, { viewport: { width: 320, height: 568 } });
+  await enterCode(page, await newCode(pro));
+  await page.getByLabel('Age', { exact: true }).pressSequentially('34 years\n');
+  await page.keyboard.type('172 cm');
+  await page.getByLabel('Training schedule').fill('Mondays');
+  await press(page, 'Save and send');
+  await expect(page.getByRole('alert')).toHaveText('Choose one');
+  await expect(page.getByRole('radio', { name: 'Female' })).toBeInViewport();
+
+  await press(page, 'Later');
+  await press(page, 'Keep editing');
+  await expect(page.getByLabel('Height (cm)')).toHaveValue('172 cm');
+  await press(page, 'Later');
+  await press(page, 'Discard changes');
+  await expect(heading(page, 'Your professional is preparing your plan')).toBeVisible();
 });
 
 test('the intake can be edited later, and typing is not dropped without a question', async ({

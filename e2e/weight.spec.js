@@ -1,3 +1,4 @@
+import { button } from './support/editor.js';
 import { daysAgo } from './support/history.js';
 import {
   coachedClient,
@@ -143,7 +144,7 @@ test('entries are edited and deleted offline, and typing is not dropped without 
   await press(page, 'Delete');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await page.reload();
-  await expect(rows(page)).toHaveText([/Waiting to sync.*70\.5 kg/, /71 kg/]);
+  await expect(rows(page)).toHaveText([/70\.5 kg.*Waiting to sync/, /71 kg/]);
   await expect(rows(page).first()).not.toContainText('Waist');
   await expect(dots(page)).toHaveCount(2);
 
@@ -180,11 +181,16 @@ test('five years of entries draw a few screenfuls and one line', async ({ server
   expect(await rows(page).count()).toBeLessThan(120);
 });
 
-test('a client with no link can keep their weight, and go back', async ({ server, openApp }) => {
+test('a client with no link can keep their weight, and find the way back to the code', async ({
+  server,
+  openApp,
+}) => {
   const client = await signUpClient(server);
   const page = await openApp(client, { path: '/app/my-weight' });
   await add(page, '80');
   await expect.poll(() => stored(client)).toEqual({ [daysAgo(0)]: 80 });
-  await press(page, 'Back');
+  await expect(button(page, 'Back')).toBeVisible();
+  await press(page, 'Settings');
+  await press(page, 'Not linked. Enter a code');
   await expect(page.getByText('No plan yet, enter your code')).toBeVisible();
 });

@@ -6,8 +6,8 @@ import { Screen } from './Screen.js';
 import { Text } from './Text.js';
 import { BackButton } from './TopBar.js';
 
-/** The frame of the screens before a plan: two faint circles, a logo tile and a title. */
-export function AuthFrame({ icon = 'restaurant', title, subtitle, back, corner, children }) {
+/** The frame of the screens before a plan: two faint circles, a logo tile, and a title with any `action`. */
+export function AuthFrame({ icon = 'restaurant', title, subtitle, action, back, corner, children }) {
   const header = (
     <View style={styles.corners}>
       {back ? <BackButton /> : <View />}
@@ -23,7 +23,7 @@ export function AuthFrame({ icon = 'restaurant', title, subtitle, back, corner, 
   return (
     <Screen header={header} backdrop={circles}>
       <View style={styles.column}>
-        <View style={styles.intro}>
+        <View style={[styles.intro, action && styles.tight]}>
           <Gradient style={styles.logo}>
             <Icon name={icon} size={32} color={palette.onDark} />
           </Gradient>
@@ -35,6 +35,7 @@ export function AuthFrame({ icon = 'restaurant', title, subtitle, back, corner, 
               {subtitle}
             </Text>
           ) : null}
+          {action}
         </View>
         {children}
       </View>
@@ -63,6 +64,7 @@ const styles = StyleSheet.create({
     paddingBottom: 48,
   },
   intro: { alignItems: 'center', gap: 6, marginBottom: 10 },
+  tight: { gap: 0, marginBottom: -6 },
   logo: {
     width: 68,
     height: 68,

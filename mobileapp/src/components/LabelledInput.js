@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
 import { palette, radius } from '../constants/theme.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { Icon } from './Icon.js';
@@ -15,26 +15,30 @@ export function FieldError({ message }) {
 }
 
 /** A text field with its label above and its error beneath. `trailing` sits inside, at the right. */
-export function LabelledInput({ label, icon, error, hint, trailing, style, onBlur, ...input }) {
-  const [focused, setFocused] = useState(false);
+export function LabelledInput({ label, icon, error, hint, trailing, style, ...input }) {
   return (
     <View style={[styles.field, style]}>
       <Text variant="label">{label}</Text>
-      <View style={[styles.box, focused && styles.focused, error && styles.invalid]}>
-        {icon ? <Icon name={icon} size={18} style={styles.icon} /> : null}
+      <View style={styles.box}>
         <TextInput
+          mode="outlined"
           aria-label={label}
           aria-invalid={Boolean(error)}
-          placeholderTextColor={palette.secondary}
-          style={[styles.input, input.multiline && styles.multiline]}
-          onFocus={() => setFocused(true)}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
+          error={Boolean(error)}
+          maxFontSizeMultiplier={2}
+          style={[styles.input, !input.multiline && styles.oneLine]}
+          outlineStyle={styles.outline}
+          contentStyle={[
+            styles.text,
+            icon && styles.afterIcon,
+            trailing && styles.beforeTrailing,
+            input.multiline && styles.manyLines,
+          ]}
           {...input}
         />
-        {trailing}
+        {/* Paper's own icon slot is always a button, which a screen reader would stop at. */}
+        {icon ? <Icon name={icon} size={18} style={styles.icon} /> : null}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
       <FieldError message={error} />
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
@@ -44,27 +48,20 @@ export function LabelledInput({ label, icon, error, hint, trailing, style, onBlu
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radius.input,
-    borderWidth: 1.5,
-    borderColor: palette.inputBorder,
-    backgroundColor: palette.tint,
+  box: { justifyContent: 'center' },
+  input: { backgroundColor: palette.tint },
+  oneLine: { height: 50 },
+  outline: { borderRadius: radius.input },
+  text: { fontFamily: 'System' },
+  afterIcon: { marginLeft: 26 },
+  beforeTrailing: { marginRight: 30 },
+  manyLines: {
+    minHeight: 72,
+    paddingTop: 12,
+    paddingBottom: 12,
+    // A phone's input grows with its text by itself.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
-  focused: { borderColor: palette.deep, backgroundColor: palette.card },
-  invalid: { borderColor: palette.error },
-  icon: { marginLeft: 14 },
-  // Under 16 px, Safari on a phone zooms in on the field. The box shows focus in place of the outline.
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 47,
-    paddingHorizontal: 12,
-    fontSize: 16,
-    color: palette.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-  multiline: { minHeight: 92, paddingVertical: 12, textAlignVertical: 'top' },
+  icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
+  trailing: { position: 'absolute', right: 2 },
 });

@@ -2,20 +2,24 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { ConfirmDialog } from './ConfirmDialog.js';
 
-/** Asks before the screen is left while it holds typing that isn't saved. */
-export function LeaveGuard({ unsaved }) {
-  const navigation = useNavigation();
-  const [leaving, setLeaving] = useState(null);
-  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
-  if (!leaving) return null;
+export function LeaveDialog({ onLeave, onStay }) {
   return (
     <ConfirmDialog
       danger
       title="Leave without saving?"
       confirmLabel="Discard changes"
       cancelLabel="Keep editing"
-      onConfirm={() => navigation.dispatch(leaving)}
-      onCancel={() => setLeaving(null)}
+      onConfirm={onLeave}
+      onCancel={onStay}
     />
   );
+}
+
+/** Asks before the screen is left while it holds typing that isn't saved. */
+export function LeaveGuard({ unsaved }) {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState(null);
+  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
+  if (!leaving) return null;
+  return <LeaveDialog onLeave={() => navigation.dispatch(leaving)} onStay={() => setLeaving(null)} />;
 }

@@ -5,6 +5,9 @@ import { useState } from 'react';
 // A field blurs as a press begins. Its error waits, or it would push the control from under the finger.
 const PRESS_MS = 300;
 
+/** A parser's result, where a blank field is the error `message`. */
+export const needed = (parsed, message) => (parsed.value === null ? { error: message } : parsed);
+
 /** Runs each parser ({ value } or { error }) over its typed text, then the schema over the result. */
 function read(values, parsers, schema) {
   const typed = { ...values };
@@ -26,8 +29,9 @@ export function useForm({ initialValues, schema, parsers = {}, onSubmit }) {
   const [inputs] = useState(() => new Map());
   // Apart from Formik's errors, which each validation replaces. One stands while its field is unchanged.
   const [refused, setRefused] = useState(null);
+  const names = Object.keys(initialValues);
   const focusFirst = (errors) => {
-    const name = Object.keys(initialValues).find((field) => errors[field]);
+    const name = names.find((field) => errors[field]);
     inputs.get(name)?.focus();
     return name !== undefined;
   };
@@ -45,29 +49,48 @@ export function useForm({ initialValues, schema, parsers = {}, onSubmit }) {
 
   const refusalOf = (name) =>
     refused?.values[name] === formik.values[name] ? refused?.fields[name] : undefined;
-  const errorOf = (name) => (formik.touched[name] ? formik.errors[name] : undefined) ?? refusalOf(name);
+
+  async function submit() {
+    if (formik.isSubmitting) return;
+    formik.setStatus(undefined);
+    setRefused(null);
+    focusFirst(read(formik.values, parsers, schema).errors);
+    await formik.submitForm();
+  }
+
+  // A field that is being corrected shows no error until it is left again.
+  function setValue(name, value) {
+    formik.setFieldTouched(name, false, false);
+    formik.setFieldValue(name, value);
+  }
+
+  /** The props of a `LabelledInput`. */
+  const field = (name) => ({
+    ref: (input) => void inputs.set(name, input),
+    value: formik.values[name],
+    error: refusalOf(name) ?? (formik.touched[name] ? formik.errors[name] : undefined),
+    onChangeText: (text) => setValue(name, text),
+    onBlur: () => formik.values[name] !== '' && setTimeout(() => formik.setFieldTouched(name), PRESS_MS),
+  });
+
+  /** As `field`, with Enter going on to the next field, and submitting from the last. */
+  function step(name) {
+    const next = names[names.indexOf(name) + 1];
+    const onEnter = next
+      ? { enterKeyHint: 'next', blurOnSubmit: false, onSubmitEditing: () => inputs.get(next).focus() }
+      : { enterKeyHint: 'go', onSubmitEditing: submit };
+    return { ...field(name), ...onEnter };
+  }
+
   return {
     values: formik.values,
     dirty: formik.dirty,
     submitting: formik.isSubmitting,
     failure: formik.status,
-    errorOf,
-    setValue: formik.setFieldValue,
-    focus: (name) => inputs.get(name)?.focus(),
-    submit: async () => {
-      if (formik.isSubmitting) return;
-      formik.setStatus(undefined);
-      setRefused(null);
-      focusFirst(read(formik.values, parsers, schema).errors);
-      await formik.submitForm();
-    },
-    /** The props of a `LabelledInput`. */
-    field: (name) => ({
-      ref: (input) => void inputs.set(name, input),
-      value: formik.values[name],
-      error: errorOf(name),
-      onChangeText: (text) => formik.setFieldValue(name, text),
-      onBlur: () => formik.values[name] !== '' && setTimeout(() => formik.setFieldTouched(name), PRESS_MS),
-    }),
+    setValue,
+    refuse: (fields) => setRefused({ values: formik.values, fields }),
+    submit,
+    field,
+    step,
   };
 }

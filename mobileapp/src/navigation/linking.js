@@ -1,11 +1,13 @@
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
+// The email that one form passes to the next stays out of the browser's history.
+const WITHOUT_EMAIL = { email: () => undefined };
+
 const PATHS = {
   SignIn: 'sign-in',
-  SignUp: 'sign-up',
-  // The email that sign-in passes on stays out of the browser's history.
-  Recovery: { path: 'recover', stringify: { email: () => undefined } },
+  SignUp: { path: 'sign-up', stringify: WITHOUT_EMAIL },
+  Recovery: { path: 'recover', stringify: WITHOUT_EMAIL },
   ResetPassword: 'reset',
   Tabs: {
     screens: { Today: '', Workout: 'workout', Shopping: 'shopping', Weight: 'weight', Messages: 'messages' },

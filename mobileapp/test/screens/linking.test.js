@@ -13,7 +13,7 @@ test('a new client links with a pasted code, fills in the intake, and waits for 
   fireEvent.changeText(await screen.findByLabelText('Age'), '34');
   await letTimePass();
   fireEvent.press(screen.getByRole('button', { name: 'Save and send' }));
-  expect(await screen.findByText('Must be between 50 and 260 cm')).toBeOnTheScreen();
+  expect(await screen.findByText('Enter your height')).toBeOnTheScreen();
 
   fireEvent.changeText(screen.getByLabelText('Height (cm)'), '172,5');
   fireEvent.press(screen.getByRole('radio', { name: 'Female' }));

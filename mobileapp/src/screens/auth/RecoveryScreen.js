@@ -2,12 +2,10 @@ import { recoverSchema } from '@coachplan/domain/schemas';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AuthFrame } from '../../components/AuthFrame.js';
-import { Button } from '../../components/Button.js';
-import { Card } from '../../components/Card.js';
 import { Notice } from '../../components/Notice.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useRecovery } from '../../hooks/useRecovery.js';
-import { EmailInput } from './credentialInputs.js';
+import { EmailInput, FormCard } from './formParts.js';
 
 export function RecoveryScreen({ route }) {
   const { requestLink } = useRecovery();
@@ -22,16 +20,14 @@ export function RecoveryScreen({ route }) {
   });
   return (
     <AuthFrame back icon="mail" title="Forgot password" subtitle="We send you a link to choose a new one.">
-      <Card>
-        <EmailInput {...form.field('email')} enterKeyHint="send" onSubmitEditing={form.submit} />
-        <Notice tone="error" text={form.failure} />
+      <FormCard form={form} submitLabel="Send reset link">
+        <EmailInput {...form.step('email')} />
         {sent ? (
           <View role="alert">
             <Notice tone="success" text={sent} />
           </View>
         ) : null}
-        <Button label="Send reset link" busy={form.submitting} onPress={form.submit} />
-      </Card>
+      </FormCard>
     </AuthFrame>
   );
 }

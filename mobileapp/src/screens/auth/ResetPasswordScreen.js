@@ -1,13 +1,10 @@
-import { LIMITS } from '@coachplan/domain';
 import { resetSchema } from '@coachplan/domain/schemas';
 import { AuthFrame } from '../../components/AuthFrame.js';
 import { Button } from '../../components/Button.js';
-import { Card } from '../../components/Card.js';
-import { Notice } from '../../components/Notice.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useRecovery } from '../../hooks/useRecovery.js';
 import { useSessionStore } from '../../stores/session.js';
-import { PasswordInput } from './credentialInputs.js';
+import { FormCard, NewPasswordInput } from './formParts.js';
 
 const schema = resetSchema.pick({ password: true });
 
@@ -35,17 +32,9 @@ export function ResetPasswordScreen({ navigation, route }) {
   if (token === usedToken) return <Changed navigation={navigation} />;
   return (
     <AuthFrame back icon="lock-closed" title="Choose a new password">
-      <Card>
-        <PasswordInput
-          label="New password"
-          {...form.field('password')}
-          hint={`At least ${LIMITS.passwordMinChars} characters`}
-          autoComplete="new-password"
-          onSubmitEditing={form.submit}
-        />
-        <Notice tone="error" text={form.failure} />
-        <Button label="Save password" busy={form.submitting} onPress={form.submit} />
-      </Card>
+      <FormCard form={form} submitLabel="Save password">
+        <NewPasswordInput label="New password" {...form.step('password')} />
+      </FormCard>
       {form.failure ? (
         <Button variant="text" label="Ask for a new link" onPress={() => navigation.replace('Recovery')} />
       ) : null}

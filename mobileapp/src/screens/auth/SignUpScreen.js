@@ -1,51 +1,38 @@
-import { LIMITS } from '@coachplan/domain';
 import { displayNameSchema, signUpSchema } from '@coachplan/domain/schemas';
 import { AuthFrame } from '../../components/AuthFrame.js';
 import { Button } from '../../components/Button.js';
-import { Card } from '../../components/Card.js';
 import { LabelledInput } from '../../components/LabelledInput.js';
-import { Notice } from '../../components/Notice.js';
 import { useEmailAuth } from '../../hooks/useEmailAuth.js';
 import { useForm } from '../../hooks/useForm.js';
-import { EmailInput, PasswordInput } from './credentialInputs.js';
+import { EmailInput, ForgotPassword, FormCard, NewPasswordInput } from './formParts.js';
 
 // The API can do without a name, but a professional needs one to tell clients apart.
 const schema = signUpSchema.extend({ displayName: displayNameSchema });
 
-export function SignUpScreen({ navigation }) {
+export function SignUpScreen({ navigation, route }) {
   const { signUp } = useEmailAuth();
   const form = useForm({
-    initialValues: { displayName: '', email: '', password: '' },
+    initialValues: { displayName: '', email: route.params?.email ?? '', password: '' },
     schema,
     onSubmit: signUp,
   });
-  const thenGoTo = (name) => ({
-    enterKeyHint: 'next',
-    blurOnSubmit: false,
-    onSubmitEditing: () => form.focus(name),
-  });
+  const toSignIn = (
+    <Button variant="text" label="Have an account? Sign in" onPress={() => navigation.popTo('SignIn')} />
+  );
   return (
-    <AuthFrame back title="Sign up" subtitle="Next, you enter the code from your professional.">
-      <Card>
+    <AuthFrame back title="Sign up" action={toSignIn}>
+      <FormCard form={form} submitLabel="Create account">
         <LabelledInput
           label="Name"
           icon="person-outline"
           autoComplete="name"
           autoCapitalize="words"
-          {...form.field('displayName')}
-          {...thenGoTo('email')}
+          {...form.step('displayName')}
         />
-        <EmailInput {...form.field('email')} {...thenGoTo('password')} />
-        <PasswordInput
-          {...form.field('password')}
-          hint={`At least ${LIMITS.passwordMinChars} characters`}
-          autoComplete="new-password"
-          onSubmitEditing={form.submit}
-        />
-        <Notice tone="error" text={form.failure} />
-        <Button label="Create account" busy={form.submitting} onPress={form.submit} />
-      </Card>
-      <Button variant="text" label="Have an account? Sign in" onPress={() => navigation.popTo('SignIn')} />
+        <EmailInput {...form.step('email')} />
+        <NewPasswordInput {...form.step('password')} />
+      </FormCard>
+      <ForgotPassword email={form.values.email} />
     </AuthFrame>
   );
 }

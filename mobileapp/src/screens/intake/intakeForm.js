@@ -1,5 +1,6 @@
 import { RANGES, parseAmount, parseTags } from '@coachplan/domain';
 import { intakeSchema, noteText } from '@coachplan/domain/schemas';
+import { needed } from '../../hooks/useForm.js';
 
 export const COMMON_INTOLERANCES = [
   'Gluten',
@@ -18,17 +19,17 @@ export const formValuesOf = (intake) => ({
   ageYears: String(intake?.ageYears ?? ''),
   heightCm: String(intake?.heightCm ?? ''),
   sex: intake?.sex ?? '',
+  tags: intake?.intolerances.filter(isCommon) ?? [],
+  intolerances: intake?.intolerances.filter((tag) => !isCommon(tag)).join(', ') ?? '',
   goal: intake?.goal ?? '',
   foods: intake?.foods ?? '',
   training: intake?.training ?? '',
-  tags: intake?.intolerances.filter(isCommon) ?? [],
-  intolerances: intake?.intolerances.filter((tag) => !isCommon(tag)).join(', ') ?? '',
 });
 
 export const intakeForm = {
   parsers: {
-    ageYears: (text) => parseAmount(text, RANGES.ageYears, { whole: true }),
-    heightCm: (text) => parseAmount(text, RANGES.heightCm),
+    ageYears: (text) => needed(parseAmount(text, RANGES.ageYears, { whole: true }), 'Enter your age'),
+    heightCm: (text) => needed(parseAmount(text, RANGES.heightCm), 'Enter your height'),
     intolerances: (text, { tags }) => {
       const { error } = noteText.safeParse(text);
       return error ? { error: error.issues[0].message } : { value: parseTags(text, tags) };

@@ -1,15 +1,26 @@
 import { CODE_LENGTH } from '@coachplan/domain';
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { FieldError } from '../../components/LabelledInput.js';
 import { Text } from '../../components/Text.js';
 import { palette, radius } from '../../constants/theme.js';
 
+const BOX_HEIGHT = 56;
+
+// The text is unseen, so a tap must leave the caret after it.
+const caretAt = (end) =>
+  Platform.select({
+    web: { onClick: ({ target }) => target.setSelectionRange(end, end) },
+    default: { selection: { start: end, end } },
+  });
+
 /** Six boxes drawn under one real input, so that typing, pasting and screen readers work as usual. */
-export function CodeBoxes({ value, invalid, ...input }) {
+export function CodeBoxes({ value, error, ...input }) {
   const [focused, setFocused] = useState(false);
+  const invalid = Boolean(error);
   const caret = focused ? Math.min(value.length, CODE_LENGTH - 1) : null;
   return (
-    <View>
+    <View style={styles.field}>
       <View aria-hidden style={styles.boxes}>
         {Array.from({ length: CODE_LENGTH }, (_, at) => (
           <View key={at} style={[styles.box, invalid && styles.invalid, at === caret && styles.active]}>
@@ -20,6 +31,7 @@ export function CodeBoxes({ value, invalid, ...input }) {
         ))}
       </View>
       <TextInput
+        {...input}
         aria-label="Link code"
         aria-invalid={invalid}
         value={value}
@@ -27,22 +39,23 @@ export function CodeBoxes({ value, invalid, ...input }) {
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
-        enterKeyHint="go"
         caretHidden
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={styles.input}
-        {...input}
+        {...caretAt(value.length)}
       />
+      <FieldError message={error} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: 6 },
   boxes: { flexDirection: 'row', gap: 6 },
   box: {
     flex: 1,
-    height: 56,
+    height: BOX_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.input,
@@ -56,7 +69,7 @@ const styles = StyleSheet.create({
   input: {
     position: 'absolute',
     width: '100%',
-    height: '100%',
+    height: BOX_HEIGHT,
     fontSize: 16,
     opacity: 0.02,
     color: palette.tint,

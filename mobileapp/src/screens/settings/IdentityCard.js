@@ -7,31 +7,33 @@ import { palette, size } from '../../constants/theme.js';
 
 export function IdentityCard({ user, onEditName }) {
   return (
-    <Hero style={styles.card}>
-      <Initials name={user.displayName} diameter={52} />
-      <View style={styles.words}>
-        <Text variant="capitals" color={palette.heroPill}>
-          {user.role === 'pro' ? 'Professional' : 'Client'}
-        </Text>
-        <Text variant="section" color={palette.onDark}>
-          {user.displayName}
-        </Text>
-        <Text variant="caption" color={palette.heroSubtext}>
-          {user.email}
-        </Text>
+    <Hero>
+      <View style={styles.row}>
+        <Initials name={user.displayName} diameter={52} />
+        <View style={styles.words}>
+          <Text variant="capitals" color={palette.heroPill}>
+            {user.role === 'pro' ? 'Professional' : 'Client'}
+          </Text>
+          <Text variant="section" color={palette.onDark}>
+            {user.displayName}
+          </Text>
+        </View>
+        <RoundButton
+          icon="create-outline"
+          label="Edit name"
+          ground="none"
+          color={palette.onDark}
+          onPress={onEditName}
+        />
       </View>
-      <RoundButton
-        icon="create-outline"
-        label="Edit name"
-        ground="none"
-        color={palette.onDark}
-        onPress={onEditName}
-      />
+      <Text selectable color={palette.heroSubtext}>
+        {user.email}
+      </Text>
     </Hero>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: size.gap, paddingRight: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: size.gap, marginRight: -10 },
   words: { flex: 1, gap: 2 },
 });

@@ -22,14 +22,7 @@ export function NameDialog({ onClose }) {
       onConfirm={form.submit}
       onCancel={onClose}
     >
-      <LabelledInput
-        label="Name"
-        autoComplete="name"
-        autoCapitalize="words"
-        enterKeyHint="done"
-        onSubmitEditing={form.submit}
-        {...form.field('displayName')}
-      />
+      <LabelledInput label="Name" autoComplete="name" autoCapitalize="words" {...form.step('displayName')} />
     </ConfirmDialog>
   );
 }

@@ -1,23 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { ConfirmDialog } from '../../components/ConfirmDialog.js';
+import { ActionDialog } from '../../components/ActionDialog.js';
 import { useLink } from '../../hooks/useLink.js';
 import { useAccount } from '../../hooks/useSession.js';
 import { ActionRow, Row, Section } from './rows.js';
 
 function UnlinkDialog({ proName, onClose }) {
   const { unlink } = useLink();
-  const unlinking = useMutation({ mutationFn: unlink });
   return (
-    <ConfirmDialog
+    <ActionDialog
       danger
       title={`Unlink from ${proName}?`}
       text={`${proName} will no longer see anything of yours, and you will no longer see their plan or messages. Your intake and weight entries stay yours. Linking again takes a new code.`}
       confirmLabel="Unlink"
-      busy={unlinking.isPending}
-      error={unlinking.error?.message}
-      onConfirm={() => unlinking.mutate()}
+      action={unlink}
       onCancel={onClose}
     />
   );
@@ -30,7 +26,11 @@ export function ProfessionalSection() {
   if (!link) {
     return (
       <Section title="Your professional">
-        <ActionRow icon="key-outline" label="Not linked. Enter a code" onPress={navigation.goBack} />
+        <ActionRow
+          icon="key-outline"
+          label="Not linked. Enter a code"
+          onPress={() => navigation.popToTop()}
+        />
       </Section>
     );
   }

@@ -25,9 +25,9 @@ export function DateField({ ref, value, today, error, onChangeText, onBlur }) {
 }
 
 const INPUT_CSS = {
-  minHeight: 47,
-  padding: '0 12px',
-  borderWidth: 1.5,
+  minHeight: 48,
+  padding: '0 15px',
+  borderWidth: 1,
   borderStyle: 'solid',
   borderRadius: radius.input,
   backgroundColor: palette.tint,

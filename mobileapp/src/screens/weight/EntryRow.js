@@ -14,29 +14,29 @@ import { useSyncState } from '../../hooks/useSync.js';
 export const EntryRow = memo(function EntryRow({ entry, today, onEdit }) {
   const key = recordKey({ table: 'bodyEntry', payload: entry });
   const waiting = useLingering(useSyncState((snapshot) => snapshot.waitingKeys.has(key)));
-  const weight = `${amountText(entry.weightKg)} kg`;
   const details = [measurementsText(entry), entry.note, waiting && 'Waiting to sync'].filter(Boolean);
   return (
     <Touchable onPress={() => onEdit(entry)}>
       <Card style={styles.card}>
-        <View style={styles.words}>
-          <Text variant="strong">{shortDate(entry.date, today)}</Text>
-          {details.map((text, at) => (
-            <Text key={at} variant="caption" numberOfLines={3}>
-              {text}
-            </Text>
-          ))}
+        <View style={styles.heading}>
+          <Text variant="strong" style={styles.date}>
+            {shortDate(entry.date, today)}
+          </Text>
+          <Text variant="cardTitle" color={palette.primary}>{`${amountText(entry.weightKg)} kg`}</Text>
+          <Icon name="chevron-forward" size={16} color={palette.secondary} />
         </View>
-        <Text variant="cardTitle" color={palette.primary}>
-          {weight}
-        </Text>
-        <Icon name="chevron-forward" size={16} color={palette.secondary} />
+        {details.map((text, at) => (
+          <Text key={at} variant="caption" numberOfLines={5}>
+            {text}
+          </Text>
+        ))}
       </Card>
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  words: { flex: 1, gap: 1 },
+  card: { gap: 2 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  date: { flex: 1 },
 });

@@ -1,17 +1,15 @@
 import { MEASUREMENTS } from '@coachplan/domain';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ActionDialog } from '../../components/ActionDialog.js';
 import { Button } from '../../components/Button.js';
-import { ConfirmDialog } from '../../components/ConfirmDialog.js';
 import { LabelledInput } from '../../components/LabelledInput.js';
-import { LeaveGuard } from '../../components/LeaveGuard.js';
+import { LeaveDialog, LeaveGuard } from '../../components/LeaveGuard.js';
 import { Notice } from '../../components/Notice.js';
 import { Sheet } from '../../components/Sheet.js';
 import { Text } from '../../components/Text.js';
 import { BODY_FIELDS, figuresText } from '../../constants/bodyWording.js';
 import { longDate } from '../../constants/dateWording.js';
-import { size } from '../../constants/theme.js';
 import { useBodyEntries } from '../../hooks/useBodyEntries.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useCalendarStore } from '../../stores/calendar.js';
@@ -31,19 +29,12 @@ function AmountInput({ form, field, ...props }) {
   );
 }
 
-/** Asks `question`, and shows why its `action` failed if it does. */
-function Question({ action, ...question }) {
-  const { mutate, isPending, error } = useMutation({ mutationFn: action });
-  return (
-    <ConfirmDialog danger {...question} busy={isPending} error={error?.message} onConfirm={() => mutate()} />
-  );
-}
-
 /** Edits `entry`, or adds one when it is null. */
 export function EntrySheet({ entry, onClose }) {
   const today = useCalendarStore((calendar) => calendar.today);
   const { entries, save, remove } = useBodyEntries();
   const [question, ask] = useState(null);
+  const [closing, setClosing] = useState(false);
   const formerDate = entry?.date;
 
   async function store(typed) {
@@ -68,28 +59,18 @@ export function EntrySheet({ entry, onClose }) {
       confirmLabel: 'Delete',
       action: () => remove(formerDate).then(onClose),
     });
-  const askToDiscard = () =>
-    ask({
-      title: 'Leave without saving?',
-      confirmLabel: 'Discard changes',
-      cancelLabel: 'Keep editing',
-      action: onClose,
-    });
 
   const footer = (
     <>
       <Notice tone="error" text={form.failure} />
-      <View style={styles.actions}>
-        {entry ? <Button danger variant="outlined" label="Delete entry" onPress={askToDelete} /> : null}
-        <Button label="Save" busy={form.submitting} onPress={form.submit} style={styles.save} />
-      </View>
+      <Button label="Save" busy={form.submitting} onPress={form.submit} />
     </>
   );
   return (
     <Sheet
       title={entry ? 'Edit entry' : 'Add entry'}
       footer={footer}
-      onClose={form.dirty ? askToDiscard : onClose}
+      onClose={form.dirty ? () => setClosing(true) : onClose}
     >
       <DateField today={today} {...form.field('date')} />
       <AmountInput form={form} field="weightKg" />
@@ -100,9 +81,15 @@ export function EntrySheet({ entry, onClose }) {
         {MEASUREMENTS.map((field) => (
           <AmountInput key={field} form={form} field={field} style={styles.cell} />
         ))}
+        {/* Fills the last row, so that the columns line up. */}
+        <View style={styles.cell} />
       </View>
       <LabelledInput label="Note" {...form.field('note')} onSubmitEditing={form.submit} />
-      {question ? <Question {...question} onCancel={() => ask(null)} /> : null}
+      {entry ? (
+        <Button danger variant="text" icon="trash-outline" label="Delete entry" onPress={askToDelete} />
+      ) : null}
+      {closing ? <LeaveDialog onLeave={onClose} onStay={() => setClosing(false)} /> : null}
+      {question ? <ActionDialog danger {...question} onCancel={() => ask(null)} /> : null}
       <LeaveGuard unsaved={form.dirty} />
     </Sheet>
   );
@@ -112,6 +99,4 @@ const styles = StyleSheet.create({
   optional: { marginTop: 4 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   cell: { flexGrow: 1, flexBasis: 100 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: size.gap },
-  save: { flexGrow: 1 },
 });

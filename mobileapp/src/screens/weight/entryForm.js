@@ -1,5 +1,6 @@
 import { MEASUREMENTS, RANGES, isDateAllowed, parseAmount } from '@coachplan/domain';
 import { bodyEntrySchema, dateSchema } from '@coachplan/domain/schemas';
+import { needed } from '../../hooks/useForm.js';
 
 const forEachMeasurement = (valueOf) =>
   Object.fromEntries(MEASUREMENTS.map((field) => [field, valueOf(field)]));
@@ -26,7 +27,7 @@ export const entryForm = (entry, today) => ({
   },
   parsers: {
     date: (date) => parseDate(date, today),
-    weightKg: (text) => parseAmount(text, RANGES.weightKg),
+    weightKg: (text) => needed(parseAmount(text, RANGES.weightKg), 'Enter your weight'),
     ...forEachMeasurement(() => (text) => parseAmount(text, RANGES.measurementCm)),
     note: (text) => ({ value: text.trim() || null }),
   },

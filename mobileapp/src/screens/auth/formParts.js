@@ -1,7 +1,23 @@
+import { LIMITS } from '@coachplan/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
 import { LabelledInput } from '../../components/LabelledInput.js';
+import { Notice } from '../../components/Notice.js';
 import { RoundButton } from '../../components/RoundButton.js';
 import { palette } from '../../constants/theme.js';
+
+/** A form's fields, then its failure and its button. */
+export function FormCard({ form, submitLabel, children }) {
+  return (
+    <Card>
+      {children}
+      <Notice tone="error" text={form.failure} />
+      <Button label={submitLabel} busy={form.submitting} onPress={form.submit} />
+    </Card>
+  );
+}
 
 export function EmailInput(props) {
   return (
@@ -35,9 +51,29 @@ export function PasswordInput(props) {
       secureTextEntry={!shown}
       autoCapitalize="none"
       autoCorrect={false}
-      enterKeyHint="go"
       trailing={toggle}
       {...props}
+    />
+  );
+}
+
+export function NewPasswordInput(props) {
+  return (
+    <PasswordInput
+      autoComplete="new-password"
+      hint={`At least ${LIMITS.passwordMinChars} characters`}
+      {...props}
+    />
+  );
+}
+
+export function ForgotPassword({ email }) {
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="text"
+      label="Forgot password"
+      onPress={() => navigation.navigate('Recovery', { email })}
     />
   );
 }
