@@ -8,6 +8,12 @@ import { winningRecord } from './records.js';
 export const liveRecords = (history, date, table) =>
   (history.recordsOn(date) ?? []).filter((record) => !record.deleted && record.table === table);
 
+/** The ids of the meals that are ticked on a date. */
+export function mealsTickedOn(history, date) {
+  const ticks = liveRecords(history, date, 'mealCheck').filter((check) => check.payload.done);
+  return new Set(ticks.map((tick) => tick.payload.mealId));
+}
+
 /** Today and later show the newest version. A past date shows what the client followed. */
 export function versionOn(history, date) {
   const { today, versions } = history;
@@ -46,8 +52,7 @@ export function dayProgress(history, date) {
   const [choice] = liveRecords(history, date, 'dayChoice');
   const usual = usualDayType(plan, date);
   const dayType = (choice && indexPlan(plan).dayTypes.get(choice.payload.dayTypeId)) ?? usual;
-  const ticks = liveRecords(history, date, 'mealCheck').filter((check) => check.payload.done);
-  const tickedMealIds = new Set(ticks.map((tick) => tick.payload.mealId));
+  const tickedMealIds = mealsTickedOn(history, date);
   const workouts = liveRecords(history, date, 'workoutLog');
   return {
     date,

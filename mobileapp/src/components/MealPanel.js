@@ -46,9 +46,9 @@ function MealHeading({ id, name, time, done, accent, isNext, waiting, onTick }) 
  * A meal of the domain's `dayView`. Without `onTick` it can't be ticked. Without `onOpenSlot` its
  * alternatives are written out.
  */
-export function MealPanel({ meal, position, isNext, waiting, onTick, onOpenSlot }) {
+export function MealPanel({ meal, position, done = false, isNext, waiting, onTick, onOpenSlot }) {
   const accent = mealAccent(position);
-  const { id, name, time, done } = meal;
+  const { id, name, time } = meal;
   return (
     <Card accent={accent.color} style={styles.card}>
       <MealHeading {...{ id, name, time, done, accent, isNext, waiting, onTick }} />

@@ -18,7 +18,6 @@ const SHOPPING = 'shopping';
 
 const asPlanned = (meal) => ({
   ...meal,
-  done: false,
   slots: optionGroupsOf(meal).map((group) => ({ ...group, shown: group.planned, removedChoice: null })),
 });
 

@@ -1,5 +1,5 @@
-import { dayView, weekOf } from '@coachplan/domain';
-import { useEffect } from 'react';
+import { dayView, mealsTickedOn, weekOf } from '@coachplan/domain';
+import { useDeferredValue, useEffect } from 'react';
 import { useCalendarStore } from '../stores/calendar.js';
 import { useScope } from './useSession.js';
 import { useSyncState } from './useSync.js';
@@ -7,7 +7,8 @@ import { useSyncState } from './useSync.js';
 /** The date that Today and Workout share. `day` is null until its records and plan version are at hand. */
 export function useViewedDay() {
   const { sync } = useScope();
-  const snapshot = useSyncState();
+  // The day follows a write in the background, so that the tick under the finger is painted first.
+  const snapshot = useDeferredValue(useSyncState());
   const date = useCalendarStore((calendar) => calendar.viewedDate);
   const today = useCalendarStore((calendar) => calendar.today);
   const { reachable, versions, pulledOnce } = snapshot;
@@ -19,3 +20,7 @@ export function useViewedDay() {
   const history = { ...snapshot, today };
   return { date, today, history, day: snapshot.isLoaded(date) ? dayView(history, date) : null };
 }
+
+/** Changes at once with a tick, ahead of `useViewedDay`. */
+export const useIsTicked = (date, mealId) =>
+  useSyncState((snapshot) => mealsTickedOn(snapshot, date).has(mealId));

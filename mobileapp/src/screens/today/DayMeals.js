@@ -1,5 +1,5 @@
 import { isDateAllowed, nextMeal, recordKey } from '@coachplan/domain';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { DayHero, sessionBadge } from '../../components/DayHero.js';
 import { Icon } from '../../components/Icon.js';
@@ -12,10 +12,13 @@ import { palette, size } from '../../constants/theme.js';
 import { counted } from '../../constants/wording.js';
 import { useDayWrites } from '../../hooks/useDayWrites.js';
 import { useLingering } from '../../hooks/useLingering.js';
+import { useIsTicked } from '../../hooks/useViewedDay.js';
 import { useCalendarStore } from '../../stores/calendar.js';
 import { AlternativesSheet } from './AlternativesSheet.js';
 import { DayTypeSheet } from './DayTypeSheet.js';
 import { OtherRecords } from './OtherRecords.js';
+
+const FIRST_MEALS = 3;
 
 function summaryOf({ done, total }, canTick, next) {
   if (total === 0) return 'No meals on this day';
@@ -30,8 +33,8 @@ function isWaiting(meal, date, waitingKeys) {
   return has('mealCheck') || meal.slots.some((slot) => has('swap', slot.optionGroup));
 }
 
-function TodaysMeal({ unsent, ...props }) {
-  return <MealPanel waiting={useLingering(unsent)} {...props} />;
+function TodaysMeal({ date, unsent, ...props }) {
+  return <MealPanel done={useIsTicked(date, props.meal.id)} waiting={useLingering(unsent)} {...props} />;
 }
 
 function ChangeDayButton({ onPress }) {
@@ -51,6 +54,8 @@ export function DayMeals({ day, plan, today, waitingKeys }) {
   const clockTime = useCalendarStore((calendar) => calendar.clockTime);
   const [opened, setOpened] = useState(null);
   const [choosingDay, setChoosingDay] = useState(false);
+  // The meals below the first screenful follow its paint.
+  const mealsDrawn = useDeferredValue(Infinity, FIRST_MEALS);
 
   const canTick = isDateAllowed('mealCheck', date, today);
   const next = date === today ? nextMeal(meals, clockTime) : null;
@@ -72,9 +77,10 @@ export function DayMeals({ day, plan, today, waitingKeys }) {
         action={plan.dayTypes.length > 1 ? <ChangeDayButton onPress={() => setChoosingDay(true)} /> : null}
       />
       <Notice tone="neutral" text={dayType.note} />
-      {meals.map((meal, position) => (
+      {meals.slice(0, mealsDrawn).map((meal, position) => (
         <TodaysMeal
           key={meal.id}
+          date={date}
           meal={meal}
           position={position}
           isNext={meal === next}
