@@ -4,7 +4,10 @@ import { API_URL } from './serverAddress';
 
 const TIMEOUT_MS = 15_000;
 
-const http = axios.create({ baseURL: API_URL, timeout: TIMEOUT_MS, validateStatus: () => true });
+// Made at the first request, since a launch draws before it sends any.
+let instance;
+const http = () =>
+  (instance ??= axios.create({ baseURL: API_URL, timeout: TIMEOUT_MS, validateStatus: () => true }));
 
 /**
  * Sends an axios request as one sign-in, so that a late request can never go out as the next user.
@@ -14,7 +17,7 @@ export const createTransport = (token) => async (request) => {
   const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
   const deadline = Date.now() + (request.timeout ?? TIMEOUT_MS);
   try {
-    const { status, data } = await http.request({ ...request, headers });
+    const { status, data } = await http().request({ ...request, headers });
     return { status, data };
   } catch (cause) {
     // Android reports a timeout as a network error.
