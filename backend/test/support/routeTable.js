@@ -79,6 +79,11 @@ export const ROUTES = [
   { route: 'PUT /push-token', access: OWN_ACCOUNT, body: () => ({ token: randomUUID(), platform: 'ios' }) },
   { route: 'GET /account', access: OWN_ACCOUNT },
   {
+    route: 'GET /account/deleted/:id',
+    access: ANYONE,
+    path: ({ client }) => `/account/deleted/${client.id}`,
+  },
+  {
     route: 'PUT /account',
     access: OWN_ACCOUNT,
     body: () => ({ displayName: 'Renamed', timeZone: 'Europe/Berlin' }),

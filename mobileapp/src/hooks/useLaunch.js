@@ -1,6 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { wipeDeletedAccounts } from '../services/deletedAccounts.js';
 import { canOpenOffline, installOfflineShell } from '../services/offlineShell';
 import { followOtherTabs, restoreSession } from '../services/session.js';
 import { useCalendarStore } from '../stores/calendar.js';
@@ -33,6 +34,7 @@ export function useLaunch() {
     if (launched) SplashScreen.hide();
   }, [launched]);
   useAfterPaint(launched && installOfflineShell);
+  useAfterPaint(launched && wipeDeletedAccounts);
   useAfterPaint(scope?.goLive);
 
   return { ...session, retry: restoreSession };

@@ -39,6 +39,8 @@ export function createFakeApi({ now = Date.now, newId = randomUUID, pageSize = L
 
   function answer(request) {
     if (request.url === '/health') return { status: 200, data: { status: 'ok' } };
+    const [, askedId] = /^\/account\/deleted\/(.+)/.exec(request.url) ?? [];
+    if (askedId) return { status: 200, data: { deleted: Boolean(db.accounts.get(askedId)?.isDeleted) } };
     const account = db.accounts.get(db.tokens.get(request.token));
     if (!account) return apiError(401);
     if (account.isDeleted) return apiError(401, 'account_deleted');

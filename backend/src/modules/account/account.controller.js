@@ -1,12 +1,17 @@
 import { accountDeleted } from '../../errors.js';
 import { announceToPartners, describeLinkOf } from '../links/links.service.js';
-import { publicUser, updateUser } from './account.service.js';
+import { publicUser, updateUser, userById } from './account.service.js';
 import { deleteAccount } from './deletion.service.js';
 
 const accountOf = async (user) => ({ user: publicUser(user), link: await describeLinkOf(user.id) });
 
 export async function showAccount(req, res) {
   res.json(await accountOf(req.user));
+}
+
+/** Open to anyone with the id, since the phone that asks has signed out. */
+export async function showDeleted(req, res) {
+  res.json({ deleted: Boolean((await userById(req.input.id))?.deletedAt) });
 }
 
 export async function changeAccount(req, res) {

@@ -130,6 +130,10 @@ export async function openStore(backend) {
   const inTurn = createQueue();
   const sessions = [];
   return {
+    /** Every account that has anything here. */
+    accountIds: async () => [
+      ...new Set((await backend.getAllKeys()).flatMap((key) => /^cp\/([^/]+)\//.exec(key)?.[1] ?? [])),
+    ],
     forAccount(accountId) {
       const session = { accountId, cleared: null };
       sessions.push(session);

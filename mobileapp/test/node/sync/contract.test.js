@@ -187,6 +187,11 @@ for (const [name, start] of Object.entries(SERVERS)) {
       assert.equal(verdict(await leaver.get('/logs/changes')), '401 unauthorized');
       assert.equal(verdict(await deleted.call('DELETE', '/account')), '204');
       assert.equal(verdict(await otherPhone({ method: 'GET', url: '/plan' })), '401 account_deleted');
+      const asked = [deleted.id, leaver.id, randomUUID()].map((id) => leaver.get(`/account/deleted/${id}`));
+      assert.deepEqual(
+        (await Promise.all(asked)).map(({ data }) => data.deleted),
+        [true, false, false],
+      );
     });
   });
 }
