@@ -28,13 +28,14 @@ const QUERY_DEFAULTS = {
  * Everything that belongs to one sign-in, so that no cache, queue or request can cross to another user.
  * Opening reads storage only. `goLive` starts the network side.
  */
-export async function openAccountScope({ token, user, storage, onSignedOut }) {
+export async function openAccountScope({ token, user, storage: plainStorage, onSignedOut }) {
   const transport = createTransport(token);
   const call = createCaller(transport, onSignedOut);
   const events = createEvents();
   const queryClient = new QueryClient({ defaultOptions: QUERY_DEFAULTS });
   const lock = lockAcrossTabs(`cp/${user.id}`);
-  const sync = createSync({ storage, transport, clock, newId, onSignedOut, lock });
+  const sync = createSync({ storage: plainStorage, transport, clock, newId, onSignedOut, lock });
+  const storage = user.role === 'client' ? sync.storage : plainStorage;
   const userId = user.id;
   const files = createMediaFiles(userId);
   const messages = createMessages({ userId, storage, transport, events, files, clock, newId, onSignedOut });

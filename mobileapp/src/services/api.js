@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { NEEDS_CONNECTION } from '../constants/wording.js';
 import { API_URL } from './serverAddress';
+import { isSignedOutCode } from './sync/outcome.js';
 
 const TIMEOUT_MS = 15_000;
 
@@ -38,8 +39,6 @@ const UNEXPECTED_ANSWER = {
   code: 'unavailable',
   message: 'The server is not answering. Try again in a moment.',
 };
-
-export const isSignedOutCode = (code) => code === 'unauthorized' || code === 'account_deleted';
 
 /** Makes `call(request)`, which gives the answer's body or throws an ApiError. */
 export const createCaller = (transport, onSignedOut) => async (request) => {

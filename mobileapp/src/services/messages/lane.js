@@ -12,6 +12,15 @@ const FILE_GONE = 'its file is no longer on this device';
 const keyOf = ({ id }) => PREFIX + id;
 const inOrder = (a, b) => a.order - b.order;
 
+const standInFor = (key) => ({
+  id: key.slice(PREFIX.length),
+  kind: 'text',
+  text: '…',
+  order: 0,
+  state: 'undeliverable',
+  reason: 'it was damaged on this device',
+});
+
 /**
  * An entry is { id, linkId, kind, text?, durationSec?, createdAt, state, reason }, and its `state` is
  *   sending        on its way, or waiting for a connection
@@ -34,10 +43,12 @@ export function createLane({ storage, requests, files, clock, newId, onSent, onC
   // Another tab may have added or sent some.
   const load = () =>
     inTurn(async () => {
-      const stored = (await storage.getMany(await storage.keys(PREFIX), () => {})).filter(Boolean);
+      const damaged = [];
+      const read = await storage.getMany(await storage.keys(PREFIX), (key) => damaged.push(standInFor(key)));
+      const stored = [...damaged, ...read.filter(Boolean)];
       if (stored.length + entries.length === 0) return;
       const known = new Map(entries.map((entry) => [entry.id, entry]));
-      setEntries(stored.map((message) => known.get(message.id) ?? { ...message, ...FRESH }).sort(inOrder));
+      setEntries(stored.map((message) => known.get(message.id) ?? { ...FRESH, ...message }).sort(inOrder));
     });
 
   const remove = (entry) =>

@@ -1,4 +1,4 @@
-import { outcomeOf } from '../sync/outcome.js';
+import { isOurHealth, outcomeOf } from '../sync/outcome.js';
 
 // Five megabytes on a slow mobile connection.
 const MEDIA_TIMEOUT_MS = 180_000;
@@ -26,7 +26,7 @@ export function createRequests({ transport, onSignedOut }) {
   async function askOrFail(request, isExpected) {
     const outcome = await ask(request, isExpected);
     if (outcome.kind !== 'offline') return outcome;
-    const probe = await ask({ method: 'GET', url: '/health' }, (data) => data?.status === 'ok');
+    const probe = await ask({ method: 'GET', url: '/health' }, isOurHealth);
     return probe.kind === 'ok' ? { kind: 'trouble', message: 'The connection was cut' } : outcome;
   }
 

@@ -130,6 +130,9 @@ export function createSync({ storage, transport, clock, newId, onSignedOut, lock
     subscribe: view.subscribe,
     getSnapshot: view.getSnapshot,
 
+    /** The account's storage for everyone else: old confirmed data goes before their `set` fails too. */
+    storage: { ...storage, set: onceOpen((key, value) => health.withRoom(() => storage.set(key, value))) },
+
     /** Shows the write at once and resolves when it is stored. If it can't be, it is taken back. */
     write: onceOpen((table, payload) => enqueue(table, 'upsert', payload)),
     remove: onceOpen((table, key) => enqueue(table, 'delete', keyFields(table, key))),

@@ -1,4 +1,7 @@
-const SIGNED_OUT_CODES = new Set(['unauthorized', 'account_deleted']);
+export const isSignedOutCode = (code) => code === 'unauthorized' || code === 'account_deleted';
+
+// A Wi-Fi login page answers 200 too.
+export const isOurHealth = (data) => data?.status === 'ok';
 
 const isOurError = (data) => typeof data?.error?.code === 'string' && typeof data.error.message === 'string';
 
@@ -12,8 +15,7 @@ function classify(answer, isExpected) {
   // A Wi-Fi login page or a proxy may answer anything, 401 and 403 included. Only our own errors refuse.
   if (!isOurError(data)) return notOurs;
   const { code, message } = data.error;
-  if (status === 401 && SIGNED_OUT_CODES.has(code))
-    return { kind: 'signedOut', reached: true, code, message };
+  if (status === 401 && isSignedOutCode(code)) return { kind: 'signedOut', reached: true, code, message };
   const passing = status >= 500 || status === 408 || status === 429;
   return { kind: passing ? 'trouble' : 'refused', reached: true, code, message };
 }

@@ -1,17 +1,21 @@
 import { createBackoff } from './backoff.js';
 import { Interrupted } from './connection.js';
-
-// A Wi-Fi login page answers 200 too, but with HTML.
-const isOurHealth = (data) => typeof data === 'object' && data !== null;
+import { isOurHealth } from './outcome.js';
 
 const isWaitingAgain = ({ state, attempts }) => state === 'waiting' && attempts > 0;
 
 /** Decides when to talk to the server. Whatever fails is tried again by itself, until a whole round works. */
 export function createScheduler({ clock, connection, outbox, flusher, feed, planCache, history }) {
   const backoff = createBackoff(clock, recover);
-  let failures = 0;
+  // Counts what has called for a retry, so that a round knows whether it may call one off.
+  let retriesAsked = 0;
   // While the server is in trouble, each tick must not spend an attempt of the ticks before it.
   let isHoldingBack = false;
+
+  function retryLater(options) {
+    retriesAsked += 1;
+    if (!connection.isClosed()) backoff.schedule(options);
+  }
 
   /** Resolves to whether the work finished. */
   async function attempt(work) {
@@ -19,9 +23,7 @@ export function createScheduler({ clock, connection, outbox, flusher, feed, plan
       await work();
       return true;
     } catch (error) {
-      failures += 1;
-      const offline = error instanceof Interrupted && error.outcome.kind === 'offline';
-      if (!connection.isClosed()) backoff.schedule({ offline });
+      retryLater({ offline: error instanceof Interrupted && error.outcome.kind === 'offline' });
       return false;
     }
   }
@@ -51,9 +53,9 @@ export function createScheduler({ clock, connection, outbox, flusher, feed, plan
     });
 
   async function round() {
-    const failuresBefore = failures;
+    const askedBefore = retriesAsked;
     await Promise.all([flush({ includeFailed: true }), pull(), refreshPlan()]);
-    const isClean = failures === failuresBefore;
+    const isClean = retriesAsked === askedBefore;
     if (isClean) backoff.reset();
     return isClean;
   }
@@ -78,7 +80,7 @@ export function createScheduler({ clock, connection, outbox, flusher, feed, plan
       if (!isHoldingBack) flush();
     },
     /** Gives another tab the time to send its own writes. */
-    flushLater: () => backoff.schedule(),
+    flushLater: retryLater,
     stop: backoff.reset,
   };
 }

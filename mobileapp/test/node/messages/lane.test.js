@@ -125,6 +125,21 @@ test('a message that cannot be stored is refused, and leaves no file', async () 
   assert.deepEqual([app.states(), phone.files.unsent.size, phone.network.requests], [[], 0, []]);
 });
 
+test('a damaged message is reported until it is discarded, and holds up no other', async () => {
+  const { phone, app, arrived } = await scene();
+  phone.network.fail('offline');
+  await app.text('One');
+  await app.text('Two');
+  app.close();
+  phone.backend.items.set(phone.unsentKeys()[0], '{"id":');
+  const { lane, states } = await phone.launch();
+  phone.network.heal();
+  await lane.wake();
+  assert.deepEqual([states(), await arrived()], [['undeliverable'], ['Two']]);
+  await lane.discard(lane.entries()[0].id);
+  assert.deepEqual(phone.unsentKeys(), []);
+});
+
 test('a 401 signs out once, and the messages stay for that account', async () => {
   const { client, phone, app } = await scene();
   await ok(client.post('/auth/signout'));

@@ -127,6 +127,24 @@ for (const damage of ['{"cut', '42', '{}']) {
   });
 }
 
+test('a write that a closed tab left is sent, even when it is heard of during a slow pull', async () => {
+  const { phone, meals, clock, serverHas } = createWorld();
+  const a = await phone();
+  const b = await phone({ backend: a.backend });
+  let answer;
+  const held = new Promise((resolve) => (answer = resolve));
+  a.network.fail((deliver) => held.then(deliver), { url: '/logs/changes', times: 1 });
+  const waking = a.sync.wake();
+  await settled();
+  b.network.fail('silence');
+  await b.tick(meals[0]);
+  await a.sync.storageChanged(a.stored('unsent/')[0][0]);
+  answer();
+  await waking;
+  await clock.advance(MINUTE);
+  assert.equal(serverHas(meals[0]), true);
+});
+
 test('a tab puts back a record that another tab’s write ran over', async () => {
   const { phone, meals } = createWorld();
   const a = await phone();
