@@ -1,11 +1,13 @@
 import { audit } from './support/axe.js';
-import { button, editorPath, field, savedOnDevice } from './support/editor.js';
+import { button, field, press } from './support/controls.js';
+import { editorPath, savedOnDevice } from './support/editor.js';
 import { coachedSince, dailyTraining, daysAgo } from './support/history.js';
 import {
   SAMPLE_INTAKE,
   coachedClient,
   link,
   makeOp,
+  newCode,
   ok,
   publish,
   sendOps,
@@ -20,9 +22,7 @@ import { mealBox } from './support/today.js';
 
 const STILL = { reducedMotion: 'reduce', serviceWorkers: 'block' };
 
-const press = (page, name) => button(page, name).last().click();
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
-const newCode = async (pro) => (await ok(pro.post('/pro/codes', {}))).code;
 
 /** Presses a button, checks the sheet or dialog that it opens, and closes that. */
 async function auditOpened(page, name, sign = page.getByRole('dialog')) {

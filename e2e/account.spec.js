@@ -1,14 +1,7 @@
+import { button, field, signIn } from './support/controls.js';
 import { PASSWORD, coachedClient, expect, newEmail, signUpClient, test } from './support/index.js';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
-const field = (scope, name) => scope.getByLabel(name, { exact: true });
 const SETTINGS = { path: '/app/settings' };
-
-async function signIn(page, { email, password }) {
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await field(page, 'Password').fill(password);
-  await button(page, 'Sign in').click();
-}
 
 async function deleteAccount(page) {
   await button(page, 'Delete account').click();
@@ -125,13 +118,13 @@ test('sign-in and sign-up errors show inline, and keep what was typed', async ({
   const client = await signUpClient(server);
   const page = await openApp(null, { path: '/app/sign-up' });
   await field(page, 'Name').fill('Sample Person');
-  await page.getByRole('textbox', { name: 'Email' }).fill('no address');
+  await field(page, 'Email').fill('no address');
   await field(page, 'Password').fill('short');
   await button(page, 'Create account').click();
   await expect(page.getByText('Enter an email address')).toBeVisible();
   await expect(page.getByText('Use at least 8 characters')).toBeVisible();
 
-  await page.getByRole('textbox', { name: 'Email' }).fill(client.email);
+  await field(page, 'Email').fill(client.email);
   await field(page, 'Password').fill('long enough now');
   await button(page, 'Create account').click();
   await expect(page.getByText('There is already an account with this email')).toBeVisible();
@@ -139,7 +132,7 @@ test('sign-in and sign-up errors show inline, and keep what was typed', async ({
   await button(page, 'Have an account? Sign in').click();
   await signIn(page, { ...client, password: 'a wrong password' });
   await expect(page.getByText('Wrong email or password')).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue(client.email);
+  await expect(field(page, 'Email')).toHaveValue(client.email);
   await signIn(page, { ...client, email: `${client.email.toUpperCase()} ` });
   await expect(page.getByText('No plan yet, enter your code')).toBeVisible();
 });
@@ -147,7 +140,7 @@ test('sign-in and sign-up errors show inline, and keep what was typed', async ({
 test('sign-up takes over the email typed at sign-in, and works by Enter alone', async ({ openApp }) => {
   const email = newEmail();
   const page = await openApp(null, { path: '/app/sign-in' });
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await field(page, 'Email').fill(email);
   await button(page, 'New here? Sign up').click();
   await expect(page).toHaveURL('/app/sign-up');
   await expect(button(page, 'Forgot password')).toBeVisible();

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { insertLink } from '../backend/src/modules/links/links.service.js';
+import { heading, press } from './support/controls.js';
 import { coachedSince, dateLastSync, daysAgo } from './support/history.js';
 import {
   SAMPLE_INTAKE,
@@ -17,7 +18,6 @@ import {
   tickOp,
   ticksUpTo,
 } from './support/index.js';
-import { heading, press } from './support/today.js';
 
 const row = (page, name) => page.getByRole('button', { name: new RegExp(`^${name} `) });
 const tab = (page, name) => page.getByRole('tab', { name: new RegExp(`^${name}`) });

@@ -1,7 +1,8 @@
 import { setRole } from '../backend/src/service.js';
-import { button, field, reviewAndPublish, typeThrough } from './support/editor.js';
+import { button, field, heading } from './support/controls.js';
+import { reviewAndPublish, typeThrough } from './support/editor.js';
 import { PASSWORD, expect, newEmail, offlineReady, test } from './support/index.js';
-import { heading, mealBox } from './support/today.js';
+import { mealBox } from './support/today.js';
 
 async function signUp(openApp, name) {
   const email = newEmail();

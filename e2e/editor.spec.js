@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS, foodGroups } from '@coachplan/domain';
 import { sizedPlan } from '@coachplan/domain/samples';
+import { button, field } from './support/controls.js';
 import {
-  button,
   chooseFromMenu,
   draftOf,
   draftSaved,
   editorPath,
-  field,
   livePlanOf,
   reviewAndPublish,
   typeThrough,

@@ -1,9 +1,8 @@
+import { button, field } from './support/controls.js';
 import {
-  button,
   draftOf,
   draftSaved,
   editorPath,
-  field,
   livePlanOf,
   reviewAndPublish,
   savedOnDevice,

@@ -1,8 +1,10 @@
+import { heading, press } from './support/controls.js';
 import {
   SAMPLE_INTAKE,
   coachedClient,
   expect,
   makeOp,
+  newCode,
   ok,
   publish,
   sendOps,
@@ -10,9 +12,7 @@ import {
   signUpPro,
   test,
 } from './support/index.js';
-import { heading, press } from './support/today.js';
 
-const newCode = async (pro) => (await ok(pro.post('/pro/codes', {}))).code;
 const linkOf = async (client) => (await ok(client.get('/account'))).link;
 
 async function enterCode(page, code) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, planContent, weekOf } from '@coachplan/domain';
 import { sampleMeal } from '@coachplan/domain/samples';
 import { longDate } from '../mobileapp/src/constants/dateWording.js';
+import { press } from './support/controls.js';
 import { coachedSince, dateLastSync, dateVersion, daysAgo } from './support/history.js';
 import {
   expect,
@@ -14,7 +15,7 @@ import {
   tickOp,
   ticksUpTo,
 } from './support/index.js';
-import { mealBox, phoneAt, press } from './support/today.js';
+import { mealBox, phoneAt } from './support/today.js';
 
 const logsOf = (client) => ({ path: `/app/clients/${client.id}` });
 

@@ -1,10 +1,10 @@
 import { LIMITS } from '@coachplan/domain';
+import { button } from './support/controls.js';
 import { coachedClient, expect, ok, test } from './support/index.js';
 import {
   MESSAGES,
   PLACE_NAME,
   attach,
-  button,
   drawJpeg,
   filesOnDevice,
   mine,

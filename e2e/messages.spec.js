@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@coachplan/domain';
+import { button } from './support/controls.js';
 import { coachedClient, expect, offlineReady, ok, publish, sendText, test } from './support/index.js';
 import {
   MESSAGES,
   attach,
-  button,
   drawJpeg,
   filesOnDevice,
   mine,

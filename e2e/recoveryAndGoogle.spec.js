@@ -1,5 +1,6 @@
 import { startMailbox } from '../backend/test/support/mailbox.js';
 import { googleUser, startMockGoogle } from '../backend/test/support/mockGoogle.js';
+import { button, field, signIn } from './support/controls.js';
 import {
   coachedClient,
   expect,
@@ -25,13 +26,11 @@ const test = base.extend({
 });
 
 const NEW_PASSWORD = 'another sample password';
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const emailField = (page) => page.getByRole('textbox', { name: 'Email' });
 const linkCodeTitle = (page) => page.getByText('No plan yet, enter your code');
 
 async function askForLink(page, email) {
   await button(page, 'Email').click();
-  await emailField(page).fill(email);
+  await field(page, 'Email').fill(email);
   await button(page, 'Forgot password').click();
   await expect(page).toHaveURL('/app/recover');
   await button(page, 'Send reset link').click();
@@ -46,9 +45,7 @@ async function savePassword(page, password) {
 async function signInAfterReset(page, email) {
   await expect(page.getByText('Password changed')).toBeVisible();
   await button(page, 'Sign in').click();
-  await emailField(page).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(NEW_PASSWORD);
-  await button(page, 'Sign in').click();
+  await signIn(page, { email, password: NEW_PASSWORD });
 }
 
 async function linkMailedTo(server, email) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { samplePlan } from '@coachplan/domain/samples';
+import { heading, press } from './support/controls.js';
 import { coachedClient, expect, offlineReady, ok, publish, test } from './support/index.js';
-import { heading, press } from './support/today.js';
 
 const SHOPPING = { path: '/app/shopping' };
 

@@ -1,3 +1,4 @@
+import { button, signIn } from './support/controls.js';
 import { coachedClient, expect, fetchClient, offlineReady, ok, test } from './support/index.js';
 
 const BANNER = 'Offline — changes will sync';
@@ -6,7 +7,6 @@ const MEALS = ['Breakfast', 'Lunch', 'Dinner'];
 const API_ROUTES = /\/(health|account|plan|logs|auth)\b/;
 
 const meal = (page, name) => page.getByRole('checkbox', { name: new RegExp(`^${name}`) });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function tick(page, names) {
   for (const name of names) {
@@ -23,11 +23,9 @@ async function ticksOnServer(client) {
 const unsentKeys = (page) =>
   page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('/unsent/')).length);
 
-async function signIn(page, { email, password }) {
+async function signInFromWelcome(page, person) {
   await button(page, 'Email').click();
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await button(page, 'Sign in').click();
+  await signIn(page, person);
 }
 
 async function signOut(page) {
@@ -118,14 +116,14 @@ test('ticks that wait through a 401 go with their own account, and no other (cas
   await expect(page.getByText(/You were signed out/)).toBeVisible();
   await context.unroute('**/logs/batch');
 
-  await signIn(page, other);
+  await signInFromWelcome(page, other);
   await tick(page, ['Lunch']);
   await expect.poll(() => ticksOnServer(other)).toBe(1);
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(1);
   await expect.poll(() => unsentKeys(page)).toBe(3);
   await signOut(page);
 
-  await signIn(page, client);
+  await signInFromWelcome(page, client);
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(3);
   await expect.poll(() => unsentKeys(page)).toBe(0);
   const token = await page.evaluate(() => localStorage.getItem('cp/token'));
@@ -174,7 +172,7 @@ test('a sign-out in one tab ends the other, and leaves nothing behind', async ({
   const stored = () => tab.evaluate(() => Object.keys(localStorage));
   await expect.poll(stored).toEqual(['cp/format']);
 
-  await signIn(page, client);
+  await signInFromWelcome(page, client);
   await expect(meal(tab, 'Lunch')).toBeVisible();
 });
 

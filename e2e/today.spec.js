@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { samplePlan } from '@coachplan/domain/samples';
+import { heading, press } from './support/controls.js';
 import { coachedClient, expect, ok, offlineReady, publish, test } from './support/index.js';
-import { WEDNESDAY_NOON, heading, mealBox, phoneAt, press } from './support/today.js';
+import { WEDNESDAY_NOON, mealBox, phoneAt } from './support/today.js';
 
 const storedOf = async (client, table) =>
   (await ok(client.get('/logs/changes'))).records.filter((record) => record.table === table);

@@ -1,4 +1,4 @@
-import { button } from './support/editor.js';
+import { button, heading, press } from './support/controls.js';
 import { daysAgo } from './support/history.js';
 import {
   coachedClient,
@@ -10,7 +10,6 @@ import {
   signUpClient,
   test,
 } from './support/index.js';
-import { heading, press } from './support/today.js';
 
 const WEIGHT = { path: '/app/weight' };
 

@@ -1,10 +1,8 @@
 import { expect } from '@playwright/test';
 import { ok } from '../../backend/test/support/index.js';
+import { button } from './controls.js';
 
 export const editorPath = (client) => `/app/clients/${client.id}/edit`;
-
-export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 export const draftOf = async (pro, client) => (await ok(pro.get(`/pro/clients/${client.id}/draft`))).plan;
 export const livePlanOf = async (client) => (await ok(client.get('/plan'))).plan;

@@ -1,10 +1,10 @@
+import { button } from './controls.js';
 import { ok } from './index.js';
 
 export const MESSAGES = { path: '/app/messages' };
 
 export const mine = (page) => page.getByRole('group', { name: 'Your message' });
 export const theirs = (page) => page.getByRole('group', { name: 'Their message' });
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** The thread's newest page on the server, oldest first. */
 export const storedMessages = async (person, link) =>

@@ -8,7 +8,3 @@ export const phoneAt = (instant, timezoneId = 'UTC') => ({
 export const WEDNESDAY_NOON = phoneAt('2025-01-08T12:00:00Z');
 
 export const mealBox = (page, name) => page.getByRole('checkbox', { name: new RegExp(`^${name}`) });
-
-export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-export const heading = (page, name) => page.getByRole('heading', { name, exact: true });

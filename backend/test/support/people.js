@@ -40,9 +40,11 @@ export async function signInAgain(server, { email, password }) {
   );
 }
 
+export const newCode = async (pro) => (await ok(pro.post('/pro/codes', {}))).code;
+
 /** Links the two with a new code, ending any other link of the client's. Gives the link. */
 export async function link(client, pro) {
-  const { code } = await ok(pro.post('/pro/codes', {}));
+  const code = await newCode(pro);
   return (await ok(client.post('/link', { code, replace: true }))).link;
 }
 

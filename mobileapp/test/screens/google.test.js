@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { createFakeApi } from '../fakes/fakeApi.js';
 import { device } from '../support/device.js';
-import { answerWith, killApp, launchApp, letTimePass, setOnline } from '../support/launchApp.js';
+import { answerWith, killApp, launchApp, setOnline } from '../support/launchApp.js';
+import { press } from '../support/press.js';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getInitialURL: jest.fn() }));
@@ -30,10 +31,7 @@ function offerGoogle() {
   answerWith(api, '/auth/google/trade', { ...client, passwordDropped: false });
 }
 
-async function pressGoogle() {
-  fireEvent.press(await screen.findByRole('button', { name: 'Continue with Google' }));
-  await letTimePass();
-}
+const pressGoogle = () => press('button', 'Continue with Google');
 
 function expectTradeOf(token) {
   const [url, returnTo] = openAuthSessionAsync.mock.calls[0];

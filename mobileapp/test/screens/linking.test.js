@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeApi } from '../fakes/fakeApi.js';
 import { launchApp, letTimePass } from '../support/launchApp.js';
+import { press } from '../support/press.js';
 
 test('a new client links with a pasted code, fills in the intake, and waits for the plan', async () => {
   const api = createFakeApi({ now: () => Date.now() });
@@ -9,18 +10,16 @@ test('a new client links with a pasted code, fills in the intake, and waits for 
   await launchApp(api, client);
 
   fireEvent.changeText(await screen.findByLabelText('Link code'), ' k7m-4qx ');
-  fireEvent.press(screen.getByRole('button', { name: 'Link' }));
+  await press('button', 'Link');
   fireEvent.changeText(await screen.findByLabelText('Age'), '34');
-  await letTimePass();
-  fireEvent.press(screen.getByRole('button', { name: 'Save and send' }));
+  await press('button', 'Save and send');
   expect(await screen.findByText('Enter your height')).toBeOnTheScreen();
 
   fireEvent.changeText(screen.getByLabelText('Height (cm)'), '172,5');
-  fireEvent.press(screen.getByRole('radio', { name: 'Female' }));
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Lactose' }));
+  await press('radio', 'Female');
+  await press('checkbox', 'Lactose');
   fireEvent.changeText(screen.getByLabelText('Other intolerances'), ' kiwi, lactose,,');
-  await letTimePass();
-  fireEvent.press(screen.getByRole('button', { name: 'Save and send' }));
+  await press('button', 'Save and send');
   expect(await screen.findByText('Your professional is preparing your plan')).toBeOnTheScreen();
   await letTimePass(2000);
   expect(api.recordsOf(client.user.id)).toMatchObject([

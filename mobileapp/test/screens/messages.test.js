@@ -9,6 +9,7 @@ import { AppState, Linking, Platform } from 'react-native';
 import { endSession } from '../../src/services/session.js';
 import { createFakeApi } from '../fakes/fakeApi.js';
 import { answerWith, bringForward, killApp, launchApp, letTimePass } from '../support/launchApp.js';
+import { press } from '../support/press.js';
 
 const PERMISSIONS = [
   ImagePicker.requestCameraPermissionsAsync,
@@ -59,14 +60,9 @@ beforeEach(() => {
 
 const button = (name) => screen.findByRole('button', { name });
 
-async function press(name) {
-  fireEvent.press(await button(name));
-  await letTimePass();
-}
-
 async function openTab(api, client) {
   await launchApp(api, client);
-  fireEvent.press(await screen.findByRole('tab', { name: 'Messages' }));
+  await press('tab', 'Messages');
   await button('Take a photo');
 }
 
@@ -107,13 +103,13 @@ async function letGo() {
 
 test.each([
   ['check 9: a denied microphone', /needs the microphone/, () => holdFor(2000)],
-  ['a denied camera', /needs the camera/, () => press('Take a photo')],
-  ['a denied library', /needs your photo library/, () => press('Choose a photo')],
+  ['a denied camera', /needs the camera/, () => press('button', 'Take a photo')],
+  ['a denied library', /needs your photo library/, () => press('button', 'Choose a photo')],
 ])('%s is explained and leads to settings, and text still works', async (_, why, attempt) => {
   const { sent } = await openMessages({ granted: false });
   await attempt();
   expect(screen.getByText(why)).toBeOnTheScreen();
-  await press('Open settings');
+  await press('button', 'Open settings');
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   const { launchCameraAsync, launchImageLibraryAsync } = ImagePicker;
   for (const use of [recorder.record, launchCameraAsync, launchImageLibraryAsync]) {
@@ -121,7 +117,7 @@ test.each([
   }
 
   fireEvent.changeText(screen.getByLabelText('Message'), 'Hello');
-  await press('Send');
+  await press('button', 'Send');
   expect(await screen.findByText('Sent')).toBeOnTheScreen();
   expect(sent).toMatchObject([{ kind: 'text', text: 'Hello' }]);
 });
@@ -136,7 +132,7 @@ test.each([
   const resizer = resizerFor({ width: 3000, height: 4000 });
   launch.mockResolvedValue({ canceled: false, assets: [asset] });
   ImageManipulator.manipulate.mockReturnValue(resizer);
-  await press(name);
+  await press('button', name);
   expect(await screen.findByText('Sent')).toBeOnTheScreen();
   expect(resizer.size()).toEqual({ width: expect.closeTo(1200), height: expect.closeTo(1600) });
   expect(uploads).toMatchObject([{ type: 'image/jpeg', size: 2_000_000 }]);
@@ -169,7 +165,7 @@ async function playNote() {
   await openMessages({ granted: true });
   await holdFor(4000);
   await letGo();
-  await press('Play voice note, 0:04');
+  await press('button', 'Play voice note, 0:04');
   return player;
 }
 
@@ -216,12 +212,12 @@ test("letting go to answer the system's question records nothing", async () => {
 
 test("a screen reader's tap starts a note, and leaving the app stops the microphone without sending", async () => {
   const { sent } = await openMessages({ granted: true });
-  await press('Record a voice note');
+  await press('button', 'Record a voice note');
   await letTimePass(2000);
   AppState.currentState = 'background';
   await bringForward();
   expect([recorder.stop.mock.calls.length, sent]).toEqual([1, []]);
-  await press('Send voice note');
+  await press('button', 'Send voice note');
   expect(sent).toMatchObject([{ kind: 'voice', durationSec: 2 }]);
 });
 
@@ -240,7 +236,7 @@ test('a failed voice note outlives the app and a sign-out, and its files go with
 
   await openTab(api, client);
   server.refusesUploads = false;
-  await press('Retry');
+  await press('button', 'Retry');
   expect([sent.length, folders()]).toEqual([1, [true, true]]);
   await act(() => endSession('account_deleted'));
   expect(folders()).toEqual([false, false]);

@@ -6,12 +6,7 @@ import { endSession } from '../../src/services/session.js';
 import { createFakeApi } from '../fakes/fakeApi.js';
 import { device } from '../support/device.js';
 import { answerWith, killApp, launchApp, letTimePass, setOnline } from '../support/launchApp.js';
-
-/** A dialog's button comes after the row of the same name. */
-async function press(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-  await letTimePass();
-}
+import { press } from '../support/press.js';
 
 const keysOf = async ({ user }) => (await AsyncStorage.getAllKeys()).filter((key) => key.includes(user.id));
 // Testing Library's matchers know only the iOS switch, and Android's names its state `on`.
@@ -28,16 +23,24 @@ beforeEach(() => {
   client = api.addLinkedClient(samplePlan(randomUUID));
 });
 
+async function openWithTickWaiting() {
+  await launchApp(api, client);
+  await screen.findByText('Training midday');
+  await setOnline(false);
+  await press('checkbox', /Lunch/);
+  await press('button', 'Settings');
+}
+
 test('a client sees their email, professional and the disclaimer, and can change their name', async () => {
   await launchApp(api, client);
-  await press('Settings');
+  await press('button', 'Settings');
   for (const text of [client.user.email, client.pro.displayName, /not a medical service/]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
-  await press('Edit name');
+  await press('button', 'Edit name');
   fireEvent.changeText(screen.getByLabelText('Name'), ' Sample Renamed ');
   await letTimePass();
-  await press('Save');
+  await press('button', 'Save');
   expect(await screen.findByText('Sample Renamed')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Name')).toBeNull();
 });
@@ -46,7 +49,7 @@ test('a professional has no link to end, and only the message toggle', async () 
   answerWith(api, '/pro/clients', { clients: [] });
   answerWith(api, '/pro/codes', { codes: [] });
   await launchApp(api, api.addPro());
-  await press('Settings');
+  await press('button', 'Settings');
   expect(screen.getByRole('button', { name: 'Delete account' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Unlink' })).toBeNull();
   expect(screen.queryByLabelText('Plan updates')).toBeNull();
@@ -55,13 +58,13 @@ test('a professional has no link to end, and only the message toggle', async () 
 
 test('a notification toggle outlives a sign-out and a restart, and goes with the account', async () => {
   await launchApp(api, client);
-  await press('Settings');
+  await press('button', 'Settings');
   fireEvent.press(screen.getByText('Plan updates'));
   await letTimePass();
   await act(() => endSession());
   await killApp();
   await launchApp(api, client);
-  await press('Settings');
+  await press('button', 'Settings');
   expect([isOn('Plan updates'), isOn('New messages')]).toEqual([false, true]);
   await act(() => endSession('account_deleted'));
   expect(await keysOf(client)).toEqual([]);
@@ -69,50 +72,42 @@ test('a notification toggle outlives a sign-out and a restart, and goes with the
 
 test('unlinking asks first, and needs a connection', async () => {
   await launchApp(api, client);
-  await press('Settings');
-  await press('Unlink');
+  await press('button', 'Settings');
+  await press('button', 'Unlink');
   expect(screen.getByText(/will no longer see anything of yours/)).toBeOnTheScreen();
   await setOnline(false);
-  await press('Unlink');
+  await press('button', 'Unlink');
   expect(screen.getByText('Needs connection')).toBeOnTheScreen();
   await setOnline(true);
-  await press('Unlink');
+  await press('button', 'Unlink');
   expect(await screen.findByText('No plan yet, enter your code')).toBeOnTheScreen();
 });
 
 test('signing out with a tick waiting warns first, and keeps only the tick', async () => {
-  await launchApp(api, client);
-  const lunch = await screen.findByRole('checkbox', { name: /Lunch/ });
-  await setOnline(false);
-  fireEvent.press(lunch);
-  await press('Settings');
-  await press('Sign out');
+  await openWithTickWaiting();
+  await press('button', 'Sign out');
   expect(screen.getByText('1 change has not been sent')).toBeOnTheScreen();
-  await press('Stay signed in');
+  await press('button', 'Stay signed in');
   expect(device.keychain.size).toBe(1);
 
-  await press('Sign out');
-  await press('Sign out anyway');
+  await press('button', 'Sign out');
+  await press('button', 'Sign out anyway');
   expect(await welcome()).toBeOnTheScreen();
   expect(device.keychain.size).toBe(0);
   expect(await keysOf(client)).toEqual([expect.stringContaining('/unsent/')]);
 });
 
 test('check 11: deletion takes the word DELETE and a connection, and wipes the phone', async () => {
-  await launchApp(api, client);
-  const lunch = await screen.findByRole('checkbox', { name: /Lunch/ });
-  await setOnline(false);
-  fireEvent.press(lunch);
-  await press('Settings');
-  await press('Delete account');
+  await openWithTickWaiting();
+  await press('button', 'Delete account');
   expect(screen.getAllByRole('button', { name: 'Delete account' }).at(-1)).toBeDisabled();
   fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'DELETE ');
-  await press('Delete account');
+  await press('button', 'Delete account');
   expect(screen.getByText('Needs connection')).toBeOnTheScreen();
   expect(await keysOf(client)).not.toEqual([]);
 
   api.heal();
-  await press('Delete account');
+  await press('button', 'Delete account');
   expect(await welcome()).toBeOnTheScreen();
   expect(await keysOf(client)).toEqual([]);
   expect(device.keychain.size).toBe(0);

@@ -1,15 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { planContent } from '@coachplan/domain';
-import { samplePlan } from '@coachplan/domain/samples';
 import { act, screen } from '@testing-library/react-native';
-import { createFakeApi } from '../fakes/fakeApi.js';
 import { killApp, launchApp, setOnline } from '../support/launchApp.js';
+import { openToday } from '../support/openToday.js';
 import { press } from '../support/press.js';
 
 async function openShopping() {
-  const api = createFakeApi({ now: () => Date.now() });
-  const client = api.addLinkedClient(samplePlan(randomUUID));
-  await launchApp(api, client);
+  const { api, client } = await openToday();
   await press('tab', 'Shopping');
   return { api, client };
 }

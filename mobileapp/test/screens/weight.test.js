@@ -1,20 +1,16 @@
-import { randomUUID } from 'node:crypto';
-import { samplePlan } from '@coachplan/domain/samples';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import androidDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { createFakeApi } from '../fakes/fakeApi.js';
-import { launchApp, letTimePass, setOnline } from '../support/launchApp.js';
+import { letTimePass, setOnline } from '../support/launchApp.js';
+import { openToday } from '../support/openToday.js';
 import { press } from '../support/press.js';
 
 async function openWeight() {
-  const api = createFakeApi({ now: () => Date.now() });
-  const client = api.addLinkedClient(samplePlan(randomUUID));
-  await launchApp(api, client);
+  const { stored } = await openToday();
   await press('tab', 'Weight');
   await screen.findByText('No entries, add your first weight');
-  return () => api.recordsOf(client.user.id).map(({ payload }) => [payload.date, payload.weightKg]);
+  return () => stored().map(({ payload }) => [payload.date, payload.weightKg]);
 }
 
 /** Answers as the platform's native picker does, and gives the latest instant that it was told to offer. */
