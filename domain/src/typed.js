@@ -60,8 +60,8 @@ export function parseClockTime(text) {
 /** Tags from a list typed with commas, semicolons or line breaks, without blanks or repeats. */
 export function parseTags(text, held = []) {
   const tags = new Map(held.map((tag) => [tag.toLowerCase(), tag]));
-  for (const part of text.split(/[,;\n]/)) {
-    const tag = tidyText(part).replace(/^[-•*]\s+/, '');
+  for (const part of tidyText(text).split(/[,;、\n]/)) {
+    const tag = part.trim().replace(/^[-•*]\s+/, '');
     if (tag && !tags.has(tag.toLowerCase())) tags.set(tag.toLowerCase(), tag);
   }
   return [...tags.values()];

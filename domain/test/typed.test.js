@@ -143,4 +143,5 @@ test('codes and emails are the same however they are pasted (case 7)', () => {
 
 test('tags lose blanks, bullets and repeats', () => {
   assert.deepEqual(parseTags('- kiwi\n\n• Celery; gluten, KIWI,', ['Gluten']), ['Gluten', 'kiwi', 'Celery']);
+  assert.deepEqual(parseTags('kiwi，celery、soy'), ['kiwi', 'celery', 'soy']);
 });
