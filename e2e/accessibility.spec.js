@@ -17,7 +17,7 @@ import {
   test,
   tickOp,
 } from './support/index.js';
-import { attach, drawJpeg } from './support/messages.js';
+import { attach, drawJpeg, mine, write } from './support/messages.js';
 import { mealBox } from './support/today.js';
 
 const STILL = { reducedMotion: 'reduce', serviceWorkers: 'block' };
@@ -138,6 +138,8 @@ test('Shopping, Weight, Messages and Settings', async ({ server, openApp }) => {
 
   await openTab(page, 'Weight');
   await audit(page, page.getByTestId('trend-chart'));
+  await openTab(page, 'Hip');
+  await audit(page, 'Add your hip');
   await press(page, /72 kg/);
   await field(page, 'Weight (kg)').fill('10');
   await press(page, 'Save');
@@ -164,6 +166,26 @@ test('Shopping, Weight, Messages and Settings', async ({ server, openApp }) => {
   await auditOpened(page, 'Link');
 });
 
+test('the screens that say what the app could not do', async ({ server, openApp }) => {
+  const { client } = await coachedClient(server);
+  const blocking = (url) => ({ ...STILL, prepare: (page) => page.route(url, (route) => route.abort()) });
+  const page = await openApp(client, blocking(/\/(plan|logs|messages|health)\b/));
+  await audit(page, 'Your plan is not on this phone yet');
+  await openTab(page, 'Messages');
+  await audit(page, 'Try again');
+  await write(page, 'Sample message');
+  await audit(page, mine(page));
+  await ok(client.delete('/link'));
+  await page.unrouteAll();
+  await page.reload();
+  await audit(page, 'could not be sent');
+
+  await page.evaluate(() => localStorage.setItem('cp/format', '999'));
+  await page.reload();
+  await audit(page, 'can’t open its data');
+  await audit(await openApp(client, blocking(/laterScreens/)), 'This screen could not open');
+});
+
 test('a new professional’s screens, all empty', async ({ server, openApp }) => {
   const [client, pro] = await Promise.all([signUpClient(server), signUpPro(server)]);
   const page = await openApp(pro, STILL);
@@ -178,6 +200,9 @@ test('a new professional’s screens, all empty', async ({ server, openApp }) =>
 
   await link(client, pro);
   await audit(page, 'Needs plan');
+  await page.getByLabel(/^Search/).fill('Nobody');
+  await audit(page, 'No client matches');
+  await page.getByLabel(/^Search/).clear();
   await press(page, /^Sample Client/);
   for (const name of ['Intake', 'Logs', 'Messages', 'Plan']) {
     await openTab(page, name);
@@ -219,7 +244,7 @@ test('the plan editor and its sheets', async ({ server, openApp }) => {
   await press(page, /^Shopping list/);
   await audit(page, button(page, /^Currency/));
   for (const name of [/^Currency/, /^Intolerances/, 'Preview']) await auditOpened(page, name);
-  await auditOpened(page, 'Start from another plan', 'Sample Client');
+  await auditOpened(page, 'Start from another plan', page.getByRole('dialog').getByText('Sample Client'));
   await press(page, /^Lunch/);
   await press(page, 'Options for this meal');
   await audit(page, 'Duplicate');

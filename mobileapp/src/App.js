@@ -36,7 +36,7 @@ function Content() {
   if (status === 'signedIn')
     return <SignedIn key={scope.token} account={account} scope={scope} intakeDue={intakeDue} />;
   return (
-    <EmptyState icon="alert-circle-outline" title="The app can’t open its data" text={notice}>
+    <EmptyState heading={1} icon="alert-circle-outline" title="The app can’t open its data" text={notice}>
       <Button variant="outlined" label="Try again" onPress={retry} />
     </EmptyState>
   );

@@ -6,13 +6,13 @@ import { Spinner } from './Spinner.js';
 import { Text } from './Text.js';
 
 /** Says why there is nothing here, with what to do next as children. */
-export function EmptyState({ icon, title, text, children }) {
+export function EmptyState({ icon, title, text, heading = 2, children }) {
   return (
     <View style={styles.centre}>
       <View style={styles.tile}>
         <Icon name={icon} size={30} />
       </View>
-      <Text variant="section" heading={2} style={styles.words}>
+      <Text variant="section" heading={heading} style={styles.words}>
         {title}
       </Text>
       {text ? (

@@ -18,6 +18,7 @@ export class ScreenBoundary extends Component {
     if (!this.state.failed) return <Suspense fallback={<Loading />}>{this.props.children}</Suspense>;
     return (
       <EmptyState
+        heading={1}
         icon="alert-circle-outline"
         title="This screen could not open"
         text="Your saved changes are safe."
