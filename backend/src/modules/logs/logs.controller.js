@@ -11,7 +11,7 @@ export async function putOps(req, res) {
 export async function listChanges(req, res) {
   const { epoch } = req.store;
   const [page] = await Promise.all([
-    changesAfter(epoch, req.user.id, req.input.cursor),
+    changesAfter(epoch, req.user, req.input.cursor),
     noteSynced(req.user, new Date()),
   ]);
   res.json({ serverTime: new Date(), epoch, ...page });

@@ -1,11 +1,14 @@
 // Reading a client's records.
 import { LIMITS } from '@coachplan/domain';
-import { findAll, findByIds } from '../../store/defineModel.js';
+import mongoose from 'mongoose';
+import { ONE_BATCH, findAll, findByIds } from '../../store/defineModel.js';
+import { oneAtATime } from '../../store/oneAtATime.js';
 import { LogRecord, RECORD_FIELDS, inDates, recordId, toRecord } from './logs.model.js';
 
-/** A page of the change feed. A cursor from another epoch reads from the start. */
-export async function changesAfter(epoch, clientId, cursor) {
-  const after = cursor?.epoch === epoch ? cursor.change : 0;
+// A phone that is only this many changes behind never waits for those that read a whole history.
+const FEW_CHANGES = 200;
+
+async function readPage(epoch, clientId, after) {
   const found = await findAll(
     LogRecord,
     { clientId, change: { $gt: after } },
@@ -25,6 +28,14 @@ export async function changesAfter(epoch, clientId, cursor) {
   };
 }
 
+const readLargePage = oneAtATime(readPage);
+
+/** A page of the change feed. A cursor from another epoch reads from the start. */
+export function changesAfter(epoch, client, cursor) {
+  const after = cursor?.epoch === epoch ? cursor.change : 0;
+  return (client.changeCount - after > FEW_CHANGES ? readLargePage : readPage)(epoch, client.id, after);
+}
+
 /** What a professional may see: body entries, and what was recorded on `versions`, their own. */
 const visibleWith = (versions) => ({
   deleted: false,
@@ -32,10 +43,10 @@ const visibleWith = (versions) => ({
 });
 
 /** In order of date. */
-export function visibleRecords(clientId, versions, { from, to }) {
+export const visibleRecords = oneAtATime((clientId, versions, { from, to }) => {
   const filter = { ...inDates(clientId, from, to), ...visibleWith(versions) };
   return findAll(LogRecord, filter, { projection: RECORD_FIELDS, sort: { _id: 1 } });
-}
+});
 
 export async function firstVisibleDate(clientId, versions) {
   const filter = { ...inDates(clientId), ...visibleWith(versions) };
@@ -43,20 +54,31 @@ export async function firstVisibleDate(clientId, versions) {
   return first?.payload.date ?? null;
 }
 
-/** For many [{ clientId, from, to }] in one query: a Map from each client to their ticks and day choices. */
+/**
+ * The ticks and day choices of many [{ clientId, from, to }], in one query. Gives a Map from each client
+ * who has any to { versions, read() }: the plan versions that they name, and the records. Those stay
+ * packed until read, since a whole practice's week as objects would double the server's heap.
+ */
 export async function progressRecords(periods) {
-  const byClient = new Map(periods.map(({ clientId }) => [clientId, []]));
-  if (periods.length === 0) return byClient;
-  const filter = {
+  if (periods.length === 0) return new Map();
+  const $match = {
     $or: periods.map(({ clientId, from, to }) => inDates(clientId, from, to)),
     table: { $in: ['mealCheck', 'dayChoice'] },
     deleted: false,
   };
-  const projection = { _id: 0, clientId: 1, table: 1, opId: 1, payload: 1 };
-  for (const record of await findAll(LogRecord, filter, { projection, hint: '_id_' })) {
-    byClient.get(record.clientId).push(record);
-  }
-  return byClient;
+  const $group = {
+    _id: '$clientId',
+    versions: { $addToSet: '$payload.planVersion' },
+    records: { $push: { table: '$table', opId: '$opId', payload: '$payload' } },
+  };
+  // `fieldsAsRaw` leaves an array's elements as bytes, so this makes one buffer a client.
+  const $project = { versions: 1, packed: [{ records: '$records' }] };
+  const options = { hint: '_id_', batchSize: ONE_BATCH, fieldsAsRaw: { packed: true } };
+  const groups = await LogRecord.collection
+    .aggregate([{ $match }, { $group }, { $project }], options)
+    .toArray();
+  const unpack = ([bytes]) => mongoose.mongo.BSON.deserialize(bytes).records;
+  return new Map(groups.map(({ _id, versions, packed }) => [_id, { versions, read: () => unpack(packed) }]));
 }
 
 const intakeId = (clientId) => recordId(clientId, { table: 'intake', payload: {} });

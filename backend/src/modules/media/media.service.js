@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { notFound } from '../../errors.js';
 import { findAll } from '../../store/defineModel.js';
+import { oneAtATime } from '../../store/oneAtATime.js';
 import { inTransaction } from '../../store/transaction.js';
 import { holdLink, requireOwnLink } from '../links/links.service.js';
 import { inspect } from './inspect.js';
@@ -33,14 +34,12 @@ async function store(linkId, senderId, bytes) {
   return key;
 }
 
-let lastStore = Promise.resolve();
+const readAndStore = oneAtATime(async (linkId, senderId, read) => store(linkId, senderId, await read()));
 
 /** Checks and stores the bytes that `read()` gives, one file in memory at a time. Gives the media key. */
 export async function storeMedia(linkId, senderId, read) {
   await requireOwnLink(linkId, senderId);
-  const stored = lastStore.then(async () => store(linkId, senderId, await read()));
-  lastStore = stored.catch(() => {});
-  return stored;
+  return readAndStore(linkId, senderId, read);
 }
 
 /** { linkId, senderId, kind, contentType, length, chunkSize }, or null. */

@@ -5,7 +5,7 @@ import { findByIds } from '../../store/defineModel.js';
 import { Draft, Plan, PlanList, planId } from './plans.model.js';
 
 // In characters of JSON. A parsed plan and its index take a few times that.
-const CACHE_SIZE = 8_000_000;
+const CACHE_SIZE = 4_000_000;
 // Short, since this is how long another process can hold a deleted client's plan.
 const CACHE_LIFE_MS = 60_000;
 
@@ -70,12 +70,17 @@ export async function recentListings(proId, clientIds, fromDate) {
   return new Map(clientIds.map((id) => [id, lists.get(id) ?? { recent: [], foreign: [] }]));
 }
 
-/** Reads the outlines of [{ clientId, version }] in one query. Gives `(clientId, version) => outline`. */
-export async function readOutlines(wanted) {
-  const ids = wanted.map(({ clientId, version }) => planId(clientId, version));
+/**
+ * Fetches the outlines for a Map from client id to versions, in one query.
+ * Gives `read(clientId)`, which parses that client's into a Map by version.
+ */
+export async function outlinesOf(wanted) {
+  const ids = [...wanted].flatMap(([clientId, versions]) =>
+    versions.map((version) => planId(clientId, version)),
+  );
   const stored = await findByIds(Plan, ids, { projection: { outline: 1 } });
-  const outlines = new Map(Array.from(stored, ([id, { outline }]) => [id, JSON.parse(outline)]));
-  return (clientId, version) => outlines.get(planId(clientId, version));
+  const parse = (clientId, version) => JSON.parse(stored.get(planId(clientId, version))?.outline ?? null);
+  return (clientId) => new Map(wanted.get(clientId).map((version) => [version, parse(clientId, version)]));
 }
 
 /** A client's plans go. Those that a professional published are their clients', and lose only the author. */

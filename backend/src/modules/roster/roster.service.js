@@ -1,18 +1,12 @@
 // What a professional sees of their clients. The number of queries doesn't depend on how many there are.
-import {
-  WEEK_DAYS,
-  addDays,
-  lastWeek,
-  periodProgress,
-  recordsByDate,
-  versionsNeeded,
-} from '@coachplan/domain';
+import { WEEK_DAYS, addDays, lastWeek, periodProgress, recordsByDate } from '@coachplan/domain';
 import { notFound } from '../../errors.js';
+import { oneAtATime } from '../../store/oneAtATime.js';
 import { todayOf, userById, usersByIds } from '../account/account.service.js';
 import { activeLinksOfUser } from '../links/links.service.js';
 import { clientsWithIntake, firstVisibleDate, intakeOf, progressRecords } from '../logs/logs.service.js';
 import { unreadByLink } from '../messages/messages.service.js';
-import { listingsOf, readOutlines, recentListings } from '../plans/plans.service.js';
+import { listingsOf, outlinesOf, recentListings } from '../plans/plans.service.js';
 
 const isLive = (user) => Boolean(user) && !user.deletedAt;
 
@@ -42,27 +36,28 @@ async function withWeeks(clients) {
   const periods = clients
     .filter(({ dates }) => dates.length > 0)
     .map(({ row, dates }) => ({ clientId: row.id, from: dates[0], to: dates.at(-1) }));
-  const records = await progressRecords(periods);
+  const logged = await progressRecords(periods);
+  const shown = ({ row, versions }) => [
+    ...new Set(versions.map(({ version }) => version).concat(logged.get(row.id)?.versions ?? [])),
+  ];
+  const readOutlines = await outlinesOf(new Map(clients.map((client) => [client.row.id, shown(client)])));
 
-  const histories = clients.map(({ row, versions, foreign }) => {
-    const own = (records.get(row.id) ?? []).filter(({ payload }) => !foreign.includes(payload.planVersion));
-    const byDate = recordsByDate(own);
-    return { today: row.today, versions, recordsOn: (date) => byDate.get(date) };
-  });
-  const outlineOf = await readOutlines(
-    clients.flatMap(({ row, dates }, at) =>
-      versionsNeeded(histories[at], dates).map((version) => ({ clientId: row.id, version })),
-    ),
-  );
-  return clients.map(({ row, dates }, at) => {
-    const planOf = (version) => outlineOf(row.id, version);
-    const { done, total } = periodProgress({ ...histories[at], planOf }, dates);
+  return clients.map(({ row, versions, dates, foreign }) => {
+    const records = logged.get(row.id)?.read() ?? [];
+    const byDate = recordsByDate(records.filter(({ payload }) => !foreign.includes(payload.planVersion)));
+    const outlines = readOutlines(row.id);
+    const history = {
+      today: row.today,
+      versions,
+      recordsOn: (date) => byDate.get(date),
+      planOf: (version) => outlines.get(version),
+    };
+    const { done, total } = periodProgress(history, dates);
     return { ...row, week: { done, total } };
   });
 }
 
-/** In order of name. */
-export async function clientsOf(proId) {
+async function readClients(proId) {
   const now = new Date();
   const links = await activeLinksOfUser(proId);
   const clientIds = links.map(({ clientId }) => clientId);
@@ -91,6 +86,9 @@ export async function clientsOf(proId) {
     });
   return (await withWeeks(clients)).sort((a, b) => a.displayName.localeCompare(b.displayName));
 }
+
+/** In order of name. */
+export const clientsOf = oneAtATime(readClients);
 
 export async function clientDetail(link) {
   const { clientId } = link;
