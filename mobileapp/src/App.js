@@ -9,6 +9,7 @@ import { Icon } from './components/Icon.js';
 import { MessageNotices } from './components/MessageNotices.js';
 import { SyncBanner } from './components/SyncBanner.js';
 import { Toasts } from './components/Toasts.js';
+import { Unhurried } from './components/Unhurried.js';
 import { palette, paperColors } from './constants/theme.js';
 import { useLaunch } from './hooks/useLaunch.js';
 import { SessionContext } from './hooks/useSession.js';
@@ -22,7 +23,9 @@ function SignedIn({ account, scope, intakeDue }) {
     <SessionContext value={{ account, scope }}>
       <QueryClientProvider client={scope.queryClient}>
         <SyncBanner />
-        <MessageNotices />
+        <Unhurried>
+          <MessageNotices />
+        </Unhurried>
         <RootNavigator account={account} intakeDue={intakeDue} />
       </QueryClientProvider>
     </SessionContext>
@@ -57,7 +60,9 @@ export function App() {
             <Content />
           </SafeAreaView>
         </KeyboardAvoidingView>
-        <Toasts />
+        <Unhurried>
+          <Toasts />
+        </Unhurried>
       </PaperProvider>
     </SafeAreaProvider>
   );

@@ -2,6 +2,7 @@ import { DateBar } from '../../components/DateBar.js';
 import { IntakeReminder } from '../../components/IntakeReminder.js';
 import { NotHereYet, PlanGate } from '../../components/PlanGate.js';
 import { Screen } from '../../components/Screen.js';
+import { Unhurried } from '../../components/Unhurried.js';
 import { useViewedDay } from '../../hooks/useViewedDay.js';
 import { DayMeals } from './DayMeals.js';
 import { PlanUpdateNotice } from './PlanUpdateNotice.js';
@@ -16,7 +17,9 @@ function ViewedDay() {
   );
   return (
     <Screen header={header}>
-      <PlanUpdateNotice />
+      <Unhurried>
+        <PlanUpdateNotice />
+      </Unhurried>
       <IntakeReminder />
       {day ? (
         <DayMeals
