@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { weekdayList } from '../constants/dateWording.js';
 import { size } from '../constants/theme.js';
 import { counted } from '../constants/wording.js';
+import { useTopFirst } from '../hooks/useTopFirst.js';
 import { Card } from './Card.js';
 import { DayHero, sessionBadge } from './DayHero.js';
 import { DayTypeChip } from './DayTypeChip.js';
@@ -22,21 +23,22 @@ const asPlanned = (meal) => ({
 });
 
 function Day({ dayType: { label, note, meals, session } }) {
+  const cards = [
+    ...meals.map((meal, at) => <MealPanel key={meal.id} meal={asPlanned(meal)} position={at} />),
+    session && (
+      <Text key="workout" variant="capitals" heading={3}>
+        {`Workout · ${session.name}`}
+      </Text>
+    ),
+    ...(session?.exercises ?? []).map((exercise, at) => (
+      <ExercisePanel key={exercise.id} exercise={exercise} position={at} />
+    )),
+  ];
   return (
     <>
       <DayHero label={label} badge={sessionBadge(session)} summary={counted(meals.length, 'meal')} />
       <Notice tone="neutral" text={note} />
-      {meals.map((meal, position) => (
-        <MealPanel key={meal.id} meal={asPlanned(meal)} position={position} />
-      ))}
-      {session ? (
-        <Text variant="capitals" heading={3}>
-          {`Workout · ${session.name}`}
-        </Text>
-      ) : null}
-      {session?.exercises.map((exercise, position) => (
-        <ExercisePanel key={exercise.id} exercise={exercise} position={position} />
-      ))}
+      {useTopFirst(cards, 3)}
     </>
   );
 }

@@ -3,17 +3,9 @@ import { useState } from 'react';
 import { Platform, StyleSheet, VirtualizedList } from 'react-native';
 import { EmptyState, QueryFallback } from '../../components/EmptyState.js';
 import { listContent } from '../../components/Screen.js';
-import { useClientRecords } from '../../hooks/useClientPage.js';
+import { PAGE_DAYS, pageAt, useClientRecords } from '../../hooks/useClientPage.js';
 import { LogDay } from './LogDay.js';
 import { LogFigures } from './LogFigures.js';
-
-const PAGE_DAYS = 28;
-
-/** The page that holds the date `daysAgo` before today. */
-function pageAt(today, daysAgo) {
-  const to = addDays(today, -daysAgo + (daysAgo % PAGE_DAYS));
-  return { from: addDays(to, 1 - PAGE_DAYS), to };
-}
 
 /** Every date since the first plan, newest first, and then the earlier ones on which something was recorded. */
 export function LogsTab({ detail }) {
@@ -53,8 +45,8 @@ export function LogsTab({ detail }) {
           isLast={index === count - 1}
         />
       )}
-      initialNumToRender={8}
-      windowSize={7}
+      initialNumToRender={6}
+      windowSize={5}
       onEndReached={() => setReachedEnd(true)}
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
       testID="logs"

@@ -10,6 +10,7 @@ import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { isOutOfTouch, notSyncedText, timeAgo } from '../../constants/activityWording.js';
 import { palette, tones } from '../../constants/theme.js';
+import { useClientPrefetch } from '../../hooks/useClientPage.js';
 import { useNow } from '../../hooks/useNow.js';
 
 const ON_TRACK_PERCENT = 70;
@@ -39,8 +40,13 @@ export const ClientRow = memo(function ClientRow({ client }) {
   const activity = activityText(client, useNow());
   const needsPlan = client.planVersion === null;
   const percent = percentDone(client.week);
+  const prefetch = useClientPrefetch();
+  const open = () => {
+    prefetch(client);
+    navigation.navigate('ClientDetail', { clientId: client.id });
+  };
   return (
-    <Touchable onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}>
+    <Touchable onPress={open}>
       <Card style={styles.card}>
         <Initials name={client.displayName} />
         <View style={styles.words}>

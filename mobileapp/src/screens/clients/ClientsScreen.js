@@ -87,7 +87,7 @@ export function ClientsScreen() {
             data={find(search)}
             renderItem={renderClient}
             initialNumToRender={12}
-            windowSize={7}
+            windowSize={5}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             ListEmptyComponent={<NobodyToShow search={search.trim()} />}

@@ -5,6 +5,7 @@ import { Notice } from '../../components/Notice.js';
 import { Text } from '../../components/Text.js';
 import { size } from '../../constants/theme.js';
 import { useNow } from '../../hooks/useNow.js';
+import { useTopFirst } from '../../hooks/useTopFirst.js';
 import { CodeCard } from './CodeCard.js';
 import { codeState } from './codeStatus.js';
 
@@ -12,6 +13,7 @@ const MORE_AT_A_TIME = 20;
 
 function CodeGroup({ title, codes, firstShown, now }) {
   const [shown, setShown] = useState(firstShown);
+  const listed = useTopFirst(codes.slice(0, shown), 7);
   if (codes.length === 0) return null;
   return (
     <View style={styles.group}>
@@ -19,7 +21,7 @@ function CodeGroup({ title, codes, firstShown, now }) {
         {title}
       </Text>
       <View role="list" aria-label={title} style={styles.cards}>
-        {codes.slice(0, shown).map((entry) => (
+        {listed.map((entry) => (
           <CodeCard key={entry.code} entry={entry} now={now} />
         ))}
       </View>

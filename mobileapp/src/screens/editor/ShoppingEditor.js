@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Text } from '../../components/Text.js';
 import { counted } from '../../constants/wording.js';
+import { useTopFirst } from '../../hooks/useTopFirst.js';
 import { FoldedCard, FoldedRow, OpenCard } from './Fold.js';
 import { PlanField, RowErrors } from './PlanField.js';
 import { useDraftState, useEditor, useIsOpen, usePart, usePartIds } from './editorContext.js';
@@ -61,7 +62,7 @@ function Product({ path }) {
 
 function OpenShopping() {
   const editor = useEditor();
-  const ids = usePartIds(LIST);
+  const ids = useTopFirst(usePartIds(LIST), 12);
   const currency = useCurrency();
   const actions = <AddButton listPath={LIST} label="Product" aria-label="Add a product" />;
   return (

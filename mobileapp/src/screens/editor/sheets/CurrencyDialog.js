@@ -6,13 +6,12 @@ import { LabelledInput } from '../../../components/LabelledInput.js';
 import { useForm } from '../../../hooks/useForm.js';
 import { useEditor } from '../editorContext.js';
 
-const schema = z.object({ currency: currencySchema });
-
 export function CurrencyDialog({ onClose }) {
   const editor = useEditor();
   const form = useForm({
     initialValues: { currency: editor.plan().currency },
-    schema,
+    // Made here, so that opening the editor doesn't run zod.
+    schema: z.object({ currency: currencySchema }),
     async onSubmit({ currency }) {
       if (currency === editor.plan().currency) return onClose();
       const next = changeCurrency(editor.draft.store.getState(), currency);
