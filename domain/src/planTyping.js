@@ -5,17 +5,30 @@ import { currencyDecimals, parsePrice, priceText } from './money.js';
 import { planProblems } from './planChecks.js';
 import { lastStep, parentPath, partAt, setAt } from './planEdits.js';
 import { tidyPlan } from './planTidy.js';
-import { parseAmount, parseClockTime } from './typed.js';
+import { parseAmount, parseClockTime, tidyText } from './typed.js';
+
+const MINUTES = /^(\d{1,2})(?::([0-5]\d)|([.,]5)?\s*(?:m|mins?|minutes?)\.?)$/i;
 
 function upTo(limit, value) {
   if (value.length <= limit) return { value };
   const [most, typed] = [limit, value.length].map((count) => count.toLocaleString('en'));
-  return { error: `Use at most ${most} characters. This has ${typed}`, isTooLong: true };
+  return { error: `Use at most ${most} characters. This has ${typed}`, showsAtOnce: true };
 }
 
-const line = (limit) => (text) => upTo(limit, text.replace(/\s+/g, ' ').trim());
+const line = (limit) => (text) => {
+  // Joined up, a pasted list of foods would pass for one.
+  const lines = text.trim().split(/\s*[\n\r\u2028]\s*/).length;
+  if (lines > 1) return { error: `This has ${lines} lines. A field holds one`, showsAtOnce: true };
+  return upTo(limit, text.replace(/\s+/g, ' ').trim());
+};
 const prose = (text) => upTo(LIMITS.noteChars, text.trim());
 const name = line(LIMITS.nameChars);
+
+/** `1:30` and `1,5 min` as `90`. Anything else is left as it is. */
+function inSeconds(text) {
+  const [, minutes, seconds = 0, half] = MINUTES.exec(tidyText(text)) ?? [];
+  return minutes ? String(60 * minutes + Number(seconds) + (half ? 30 : 0)) : text;
+}
 
 // While a number or a time can't be read, the plan holds a value that blocks publishing on any device.
 const READERS = {
@@ -25,17 +38,17 @@ const READERS = {
   barcode: (text) => (text.trim() ? name(text) : { value: null }),
   time: (text) => ({ value: name(text).value, ...parseClockTime(text) }),
   sets: (text) => ({ value: null, ...parseAmount(text, RANGES.sets, { whole: true }) }),
-  restSec: (text) => ({ value: null, ...parseAmount(text, RANGES.restSec, { whole: true }) }),
+  restSec: (text) => ({ value: null, ...parseAmount(inSeconds(text), RANGES.restSec, { whole: true }) }),
   priceCents: (text, currency) => ({ value: null, ...parsePrice(text, currency) }),
 };
 
 /** The draft once `text` is in the field at `path`. */
 export function typeInto({ plan, unread }, path, text) {
-  const { value, error, isTooLong } = (READERS[lastStep(path)] ?? name)(text, plan.currency);
+  const { value, error, showsAtOnce } = (READERS[lastStep(path)] ?? name)(text, plan.currency);
   const { [path]: _before, ...others } = unread;
   return {
     plan: value === undefined ? plan : setAt(plan, path, value),
-    unread: error ? { ...others, [path]: { text, error, isTooLong } } : others,
+    unread: error ? { ...others, [path]: { text, error, showsAtOnce } } : others,
   };
 }
 

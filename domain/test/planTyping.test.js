@@ -34,7 +34,11 @@ test('fields are read as people type and paste them (case 6)', () => {
     [`${meal}.time`, ' ', null],
     [`${exercise}.sets`, '5 sets', 5],
     [`${exercise}.restSec`, '0', 0],
-    [`${item}.food`, ' Basmati\n\trice ', 'Basmati rice'],
+    [`${exercise}.restSec`, '45 s', 45],
+    [`${exercise}.restSec`, '1:30', 90],
+    [`${exercise}.restSec`, '2 Min', 120],
+    [`${exercise}.restSec`, '1,5min', 90],
+    [`${item}.food`, ' Basmati\u00a0\trice\r\n', 'Basmati rice'],
     [`${product}.barcode`, '0012 ', '0012'],
     [`${product}.barcode`, '', null],
     ['note', 'One\nTwo\n', 'One\nTwo'],
@@ -42,6 +46,16 @@ test('fields are read as people type and paste them (case 6)', () => {
     const typed = typeInto(draft, path, text);
     assert.deepEqual([partAt(typed.plan, path), typed.unread], [value, {}], text);
   }
+});
+
+test('a list pasted into one field is kept as it is, and named for what it is', () => {
+  const text = 'Rice\t90 g\r\n\r\nHake\t180 g\r\n';
+  const typed = typeInto(draft, `${item}.food`, text);
+  assert.deepEqual([typed.plan, fieldText(typed, `${item}.food`)], [draft.plan, text]);
+  assert.deepEqual(
+    draftProblems(typed).map(({ message }) => message),
+    ['This has 2 lines. A field holds one'],
+  );
 });
 
 test('whatever is typed, the plan fits the schema, and text that it can’t hold is kept and blocks publishing', () => {

@@ -14,7 +14,7 @@ function useFieldError(path) {
   const unread = useDraftState((draft) => draft.unread[path]);
   const isTyping = useViewState(({ typingAt }) => typingAt === path);
   const flag = useViewState(({ flagged }) => flagged[path]);
-  return flag ?? (unread && (unread.isTooLong || !isTyping) ? unread.error : undefined);
+  return flag ?? (unread && (unread.showsAtOnce || !isTyping) ? unread.error : undefined);
 }
 
 function ErrorOf({ path }) {
