@@ -1,4 +1,4 @@
-import { lazy, useState } from 'react';
+import { lazy, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { ScreenBoundary } from '../../components/ScreenBoundary.js';
@@ -35,7 +35,9 @@ function Tile({ name, value, unit }) {
 /** The figures and the chart of one measure, with the choice of which. */
 export function Trend({ entries, today }) {
   const [label, setLabel] = useState(BODY_FIELDS.weightKg.label);
-  const [width, setWidth] = useState(0);
+  const [measured, setWidth] = useState(0);
+  // Deferred, the chart shows as soon as its code comes. Behind a spinner React would hold it for 300 ms.
+  const width = useDeferredValue(measured);
   const [field, { unit }] = Object.entries(BODY_FIELDS).find(([, wording]) => wording.label === label);
   const points = pointsOf(entries, field);
   const [first, last] = [points[0], points.at(-1)];
@@ -55,8 +57,8 @@ export function Trend({ entries, today }) {
           style={styles.frame}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
-          {hasChart && width > 0 ? (
-            <ScreenBoundary>
+          <ScreenBoundary>
+            {hasChart && width > 0 ? (
               <TrendChart
                 points={points}
                 today={today}
@@ -64,8 +66,8 @@ export function Trend({ entries, today }) {
                 width={width}
                 height={CHART_HEIGHT}
               />
-            </ScreenBoundary>
-          ) : null}
+            ) : null}
+          </ScreenBoundary>
           {hasChart ? null : (
             <Text color={palette.secondary} style={styles.hint}>
               Add your {label.toLowerCase()} to two entries to see its chart.
