@@ -21,6 +21,9 @@ export function LogsTab({ detail }) {
   const earlierDates = wantsEarlier && earlier.data ? [...earlier.data.keys()].sort().reverse() : [];
   const count = planDays + earlierDates.length;
 
+  const latest = useClientRecords(client.id, pageAt(today, 0));
+
+  if (!latest.data) return <QueryFallback query={latest} />;
   if (count === 0 && !wantsEarlier) {
     return (
       <EmptyState

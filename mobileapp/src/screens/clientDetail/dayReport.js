@@ -34,9 +34,10 @@ function missingLine(day, client) {
 
 function planLines(day, client) {
   const done = day.meals.filter((meal) => meal.done);
+  const isPartial = day.done > 0 && day.done < day.total;
   const workout = day.workoutDone && recordText({ table: 'workoutLog', name: day.dayType.session.name });
   return [
-    line('plain', RECORD_ICONS.mealCheck, done.length > 0 && `Done: ${namesOf(done)}`),
+    line('plain', RECORD_ICONS.mealCheck, isPartial && `Done: ${namesOf(done)}`),
     missingLine(day, client),
     line('change', RECORD_ICONS.workoutLog, workout),
     ...swapLines(day.meals),
