@@ -1,12 +1,42 @@
-import { StyleSheet } from 'react-native';
+import { createContext, useContext, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { palette, radius, size } from '../constants/theme.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-/** One tab of a row that shows a plan a day type at a time. */
-export function DayTypeChip({ title, detail, chosen, onPress }) {
+// Leaves the end of the chip before in sight, as a sign that the row scrolls.
+const PEEK = 48;
+
+const RowRef = createContext(null);
+
+/** A row of `DayTypeChip`s, which scrolls sideways to the chosen one. */
+export function DayTypeRow({ label, children }) {
+  const ref = useRef(null);
+  return (
+    <ScrollView
+      ref={ref}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View role="tablist" aria-label={label} style={styles.row}>
+        <RowRef value={ref}>{children}</RowRef>
+      </View>
+    </ScrollView>
+  );
+}
+
+export function DayTypeChip({ title, detail, position, chosen, onPress }) {
+  const rowRef = useContext(RowRef);
+  const ref = useRef(null);
+  useEffect(() => {
+    if (!chosen) return;
+    const row = rowRef.current;
+    ref.current.measureLayout(row.getInnerViewRef(), (x) => row.scrollTo({ x: Math.max(0, x - PEEK) }));
+  }, [chosen, position, rowRef]);
   return (
     <Touchable
+      ref={ref}
       role="tab"
       aria-selected={chosen}
       aria-label={`${title}, ${detail}`}
@@ -24,6 +54,7 @@ export function DayTypeChip({ title, detail, chosen, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 8 },
   chip: {
     justifyContent: 'center',
     minWidth: 88,

@@ -7,13 +7,12 @@ import { counted } from '../constants/wording.js';
 import { useTopFirst } from '../hooks/useTopFirst.js';
 import { Card } from './Card.js';
 import { DayHero, sessionBadge } from './DayHero.js';
-import { DayTypeChip } from './DayTypeChip.js';
+import { DayTypeChip, DayTypeRow } from './DayTypeChip.js';
 import { EmptyState } from './EmptyState.js';
 import { ExercisePanel } from './ExercisePanel.js';
 import { MealPanel } from './MealPanel.js';
 import { Notice } from './Notice.js';
 import { Text } from './Text.js';
-import { chipRow } from './ToggleChip.js';
 
 const SHOPPING = 'shopping';
 
@@ -85,11 +84,11 @@ export function PlanReader({ plan, startAt }) {
   const dayType = plan.dayTypes.find(({ id }) => id === shownId);
   return (
     <View style={styles.reader}>
-      <View role="tablist" aria-label="Parts of the plan" style={chipRow}>
+      <DayTypeRow label="Parts of the plan">
         {tabs.map(({ id, ...words }) => (
           <DayTypeChip key={id} {...words} chosen={id === shownId} onPress={() => setChosenId(id)} />
         ))}
-      </View>
+      </DayTypeRow>
       {dayType ? (
         <Day dayType={dayType} />
       ) : (

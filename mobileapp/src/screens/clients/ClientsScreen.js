@@ -62,7 +62,7 @@ export function ClientsScreen() {
 
   const header = (
     <>
-      <TopBar title="Clients" subtitle={clients && `${count} linked`}>
+      <TopBar title="Clients" subtitle={count > 0 && `${count} linked`}>
         {codesInSheet ? (
           <RoundButton
             icon="key-outline"
@@ -109,7 +109,7 @@ export function ClientsScreen() {
       )}
       {sheet === 'newCode' ? <NewCodeSheet onClose={() => setSheet(null)} /> : null}
       {sheet === 'codes' ? (
-        <Sheet title="Codes" onClose={() => setSheet(null)}>
+        <Sheet onPage title="Codes" onClose={() => setSheet(null)}>
           {codeList}
         </Sheet>
       ) : null}

@@ -69,7 +69,7 @@ export function DayTypeEditor({ id }) {
         {hasWorkout ? null : (
           <AddButton listPath={`${path}.session`} label="Workout" aria-label="Add a workout" />
         )}
-        <AddProseButton path={`${path}.note`} label="Note" aria-label="Add a note to the day type" />
+        <AddProseButton path={`${path}.note`} label="Day note" aria-label="Add a day note" />
       </ButtonRow>
     </>
   );
@@ -79,11 +79,17 @@ const styles = StyleSheet.create({
   weekdays: { flexDirection: 'row', marginHorizontal: -4, maxWidth: 366 },
   // Seven whole targets fit a 320 px screen only by reaching into its gutters.
   inGutters: { marginHorizontal: -10 },
-  target: { flex: 1, alignItems: 'center', paddingHorizontal: 1 },
+  target: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: size.target,
+    paddingHorizontal: 3,
+  },
   weekday: {
     width: '100%',
     maxWidth: size.target,
-    height: size.target,
+    aspectRatio: 1,
     borderRadius: size.target / 2,
     alignItems: 'center',
     justifyContent: 'center',

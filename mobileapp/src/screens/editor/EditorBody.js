@@ -53,7 +53,7 @@ export function EditorBody() {
         <ShoppingEditor />
         <ProseField path="note" label="Note on the plan" caption="Note shown on every day" />
         <ButtonRow>
-          <AddProseButton path="note" label="Note" aria-label="Add a note to the plan" />
+          <AddProseButton path="note" label="Plan note" aria-label="Add a plan note" />
           {shownId ? <CopyPlanButton variant="text" /> : null}
         </ButtonRow>
       </View>

@@ -9,9 +9,13 @@ import { AddProseButton, PlanField, ProseField, RowErrors } from './PlanField.js
 import { useDraftState, useEditor, useIsOpen, usePart } from './editorContext.js';
 import { AddButton, FieldRow, MenuButton, Rule, useFieldWidths } from './rowParts.js';
 
+// A longer one, like "2 tablespoons", would break in mid-word in a short field.
+const SHORT_PORTION_CHARS = 8;
+
 function FoodRow({ path, number, option, endsGroup }) {
   const editor = useEditor();
   const widths = useFieldWidths();
+  const isWordy = usePart(`${path}.portion`)?.length > SHORT_PORTION_CHARS;
   const name = option === 0 ? `food ${number}` : `alternative ${option} to food ${number}`;
   return (
     <>
@@ -34,7 +38,7 @@ function FoodRow({ path, number, option, endsGroup }) {
           label={`Portion of ${name}`}
           placeholder="Portion"
           autoCapitalize="none"
-          style={widths.short}
+          style={isWordy ? widths.wordy : widths.short}
         />
       </FieldRow>
       <RowErrors path={path} fields={['food', 'portion']} />

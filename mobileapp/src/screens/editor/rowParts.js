@@ -14,12 +14,13 @@ export function FieldRow({ menu, inset, children }) {
   );
 }
 
-/** The styles of a row's main field and of a short one. */
+/** The styles of a row's main field, of a short one, and of a short one that holds words. */
 export function useFieldWidths() {
   const { fontScale } = useWindowDimensions();
   return {
     main: { flexGrow: 4, flexBasis: 110 * fontScale },
     short: { flexGrow: 1, flexBasis: 76 * fontScale },
+    wordy: { flexGrow: 3, flexBasis: 130 * fontScale },
   };
 }
 

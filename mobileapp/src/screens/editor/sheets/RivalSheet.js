@@ -24,7 +24,7 @@ export function RivalSheet({ onClose }) {
   const subtitle = `It was also changed ${rival.entry ? 'in another window' : 'on another device'}. Both copies are kept until you pick one.`;
   return (
     <Sheet title="Two copies of this draft" subtitle={subtitle} footer={footer} onClose={onClose}>
-      <Text variant="strong">From the other copy to this one:</Text>
+      <Text variant="strong">How this copy differs from the other:</Text>
       <PlanChangeList
         before={tidyPlan(rival.plan)}
         after={tidyPlan(plan)}
