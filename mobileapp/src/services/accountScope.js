@@ -1,5 +1,5 @@
-import { localDate } from '@coachplan/domain';
 import { QueryClient } from '@tanstack/react-query';
+import { deviceDate } from '../stores/deviceDate';
 import { createCaller, createTransport } from './api.js';
 import { createDrafts } from './drafts/index.js';
 import { createEvents } from './events.js';
@@ -13,7 +13,7 @@ import { createSync } from './sync/index.js';
 
 const clock = {
   now: () => Date.now(),
-  today: () => localDate(new Date()),
+  today: deviceDate,
   setTimeout: (run, delay) => setTimeout(run, delay),
   clearTimeout: (timer) => clearTimeout(timer),
 };

@@ -1,10 +1,7 @@
-import { localDate } from '@coachplan/domain';
 import { create } from 'zustand';
+import { deviceDate } from './deviceDate';
 
-function readClock() {
-  const now = new Date();
-  return { today: localDate(now), clockTime: now.toTimeString().slice(0, 5) };
-}
+const readClock = () => ({ today: deviceDate(), clockTime: new Date().toTimeString().slice(0, 5) });
 
 /** The phone's date and time, and the date that Today and Workout show. */
 export const useCalendarStore = create((set) => ({

@@ -4,7 +4,7 @@ import { AccessibilityInfo, DeviceEventEmitter, Modal, Platform, View } from 're
 import { ConfirmDialog } from '../../src/components/ConfirmDialog.js';
 import { Sheet } from '../../src/components/Sheet.js';
 import { FAULTS } from '../fakes/faults.js';
-import { letTimePass } from '../support/launchApp.js';
+import { bringForward, letTimePass } from '../support/launchApp.js';
 import { openToday } from '../support/openToday.js';
 import { press } from '../support/press.js';
 
@@ -64,4 +64,19 @@ test('a timeout that comes as a network error, as on Android, still counts as an
   await press('checkbox', /^Lunch/);
   await letTimePass(100_000);
   expect(screen.getByText('1 change not synced')).toBeOnTheScreen();
+});
+
+test('Today follows a change of time zone that only Intl sees, as on Hermes', async () => {
+  const { stored } = await openToday();
+  const inZone = jest
+    .spyOn(Date.prototype, 'toLocaleDateString')
+    .mockImplementation(function (locale, options) {
+      return new Intl.DateTimeFormat(locale, options).format(this.getTime() - 13 * 3_600_000);
+    });
+  await bringForward();
+  expect(screen.getByText('Tuesday 5 January')).toBeOnTheScreen();
+  await press('checkbox', /^Lunch/);
+  inZone.mockRestore();
+  await letTimePass(2000);
+  expect(stored()).toMatchObject([{ payload: { date: '2027-01-05' } }]);
 });

@@ -1,0 +1,3 @@
+import { localDate } from '@coachplan/domain';
+
+export const deviceDate = () => localDate(new Date());
