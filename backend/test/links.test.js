@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isLinkCode } from '@coachplan/domain';
+import mongoose from 'mongoose';
 import { emitToLink, emitToUsers } from '../src/realtime/hub.js';
 import { setRole } from '../src/service.js';
 import {
@@ -12,9 +13,11 @@ import {
   quickClient,
   signUpClient,
   signUpPro,
+  startServerProcess,
   stored,
   useTestServer,
 } from './support/index.js';
+import { via } from './support/processes.js';
 
 const server = useTestServer();
 
@@ -22,6 +25,15 @@ const newCode = async (pro, body = {}) => (await ok(pro.post('/pro/codes', body)
 const activeLinks = (filter) => stored(server, 'links', { ...filter, status: 'active' });
 const pair = () => Promise.all([signUpClient(server, { displayName: 'Ana' }), signUpPro(server)]);
 const changeCode = (code, $set) => server.db.collection('linkcodes').updateOne({ _id: code }, { $set });
+
+/** Gives `(person, at) => person`, on one of two processes by turns. One process alone never races. */
+async function onTwoProcesses(t) {
+  const second = await startServerProcess(server);
+  t.after(second.stop);
+  const warmUp = via(second, await quickClient(server));
+  await warmUp.post('/link', { code: '222222' });
+  return (person, at) => via(at % 2 === 0 ? server : second, person);
+}
 
 test('a new code has six clear characters and lasts seven days', async () => {
   const { status, body } = await (await signUpPro(server)).post('/pro/codes', { label: ' For Ana ' });
@@ -76,11 +88,14 @@ test('an unknown, misshapen or revoked code is invalid', async () => {
   }
 });
 
-test('twenty clients racing for one code make one link', async () => {
+test('twenty clients racing for one code make one link', async (t) => {
+  const on = await onTwoProcesses(t);
   const pro = await signUpPro(server);
   const code = await newCode(pro);
   const clients = await makeMany(20, () => quickClient(server));
-  const outcomes = await Promise.all(clients.map((client) => outcome(client.post('/link', { code }))));
+  const outcomes = await Promise.all(
+    clients.map((client, at) => outcome(on(client, at).post('/link', { code }))),
+  );
 
   assert.deepEqual(outcomes.toSorted(), ['200', ...Array(19).fill('400 used')]);
   const links = await stored(server, 'links', { proId: pro.id });
@@ -92,13 +107,25 @@ test('twenty clients racing for one code make one link', async () => {
   assert.equal((await stored(server, 'linkcodes', { _id: code }))[0].usedBy, winnerId);
 });
 
-test('one client racing with several codes ends with one active link', async () => {
+test('one client racing with several codes ends with one active link', async (t) => {
+  const on = await onTwoProcesses(t);
   const client = await signUpClient(server);
   const codes = await makeMany(4, async () => newCode(await signUpPro(server)));
-  const outcomes = await Promise.all(codes.map((code) => outcome(client.post('/link', { code }))));
+  const outcomes = await Promise.all(
+    codes.map((code, at) => outcome(on(client, at).post('/link', { code }))),
+  );
   assert.deepEqual(outcomes.sort(), ['200', ...Array(3).fill('409 confirm_replace')]);
-  await Promise.all(codes.map((code) => client.post('/link', { code, replace: true })));
+  await Promise.all(codes.map((code, at) => on(client, at).post('/link', { code, replace: true })));
   assert.equal((await activeLinks({ clientId: client.id })).length, 1);
+});
+
+test('a class that links with one professional at once causes no storm of retries', async (t) => {
+  const pro = await signUpPro(server);
+  const pupils = await makeMany(20, () => Promise.all([quickClient(server), newCode(pro)]));
+  const started = t.mock.method(mongoose.mongo.ClientSession.prototype, 'startTransaction');
+  await Promise.all(pupils.map(([client, code]) => ok(client.post('/link', { code }))));
+  assert.ok(started.mock.callCount() < 25, `${started.mock.callCount()} transactions`);
+  assert.equal((await activeLinks({ proId: pro.id })).length, 20);
 });
 
 test('repeating a redemption succeeds while its link lasts, and is then "used"', async () => {

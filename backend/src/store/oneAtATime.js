@@ -1,6 +1,6 @@
 /**
- * Makes calls of `work` wait their turn. For work that holds much in memory: there is one thread, so
- * running many at once would add up their memory and finish them no sooner.
+ * Makes this process's calls of `work` wait their turn. For work that would finish no sooner side by
+ * side, and would add up its memory or its conflicts.
  */
 export function oneAtATime(work) {
   let last = Promise.resolve();

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { CODE_ALPHABET, CODE_LENGTH } from '@coachplan/domain';
 import { ApiError, accountDeleted, notFound } from '../../errors.js';
 import { findAll, isDuplicateKey } from '../../store/defineModel.js';
+import { oneAtATime } from '../../store/oneAtATime.js';
 import { inTransaction } from '../../store/transaction.js';
 import { holdUser, usersByIds } from '../account/account.service.js';
 import { LinkCode } from './links.model.js';
@@ -91,8 +92,13 @@ async function redeemWithin(session, clientId, { code, replace }) {
   return { link, pro, changes: { ended, made: [link] } };
 }
 
+// Redemptions of one professional's codes all conflict, so a class linking at once would retry in a storm.
+const redeemInTurn = oneAtATime((clientId, request) =>
+  inTransaction((session) => redeemWithin(session, clientId, request)),
+);
+
 export async function redeemCode(clientId, request) {
-  const { link, pro, changes } = await inTransaction((session) => redeemWithin(session, clientId, request));
+  const { link, pro, changes } = await redeemInTurn(clientId, request);
   if (changes) announceLinks(clientId, changes);
   return describeLink(link, pro);
 }
