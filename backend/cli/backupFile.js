@@ -14,6 +14,8 @@ const ENTRY_HEAD_BYTES = 5;
 const MAX_DOCUMENT_BYTES = 17 * 1024 * 1024;
 const BLOCK_BYTES = 256 * 1024;
 
+const DOCUMENT_MARK = Buffer.of(KIND.document);
+
 const entry = (kind, bson) => Buffer.concat([Buffer.of(kind), bson]);
 
 async function* encode(header, collections, tally) {
@@ -22,7 +24,7 @@ async function* encode(header, collections, tally) {
     let block = [entry(KIND.collection, BSON.serialize(collection))];
     let size = 0;
     for await (const raw of rawDocuments) {
-      block.push(entry(KIND.document, raw));
+      block.push(DOCUMENT_MARK, raw);
       tally.documents += 1;
       size += raw.length;
       if (size < BLOCK_BYTES) continue;
