@@ -10,6 +10,9 @@ export const LOG_LEVELS = [...Object.keys(pino.levels.values), 'silent'];
 
 const isHttpOrigin = (text) => /^https?:\/\/[^/?#@\s]+\/?$/i.test(text) && URL.canParse(text);
 
+// An unencoded / ? or # in the password would make the user name pass for the host.
+const isSmtpUrl = (text) => /^smtps?:\/\/([^/?#]*@)?[^/?#@]+\/?(\?[^@]*)?$/i.test(text) && URL.canParse(text);
+
 /** A count of proxies, or their addresses. `true` would let any caller name their own address. */
 function toTrustProxy(text, context) {
   if (text.toLowerCase() === 'false') return false;
@@ -55,7 +58,11 @@ const variables = z.object({
     .optional(),
   TRUST_PROXY: z.string().transform(toTrustProxy).default(false),
   SMTP_URL: z
-    .url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@host:465' })
+    .string()
+    .refine(
+      isSmtpUrl,
+      'must look like smtps://user:password@host:465, with signs in the password percent-encoded',
+    )
     .optional(),
   MAIL_FROM: z
     .string()

@@ -20,6 +20,8 @@ test('settings are read as people write them', () => {
     TRUST_PROXY: '1',
   });
   assert.deepEqual([port, host, publicUrl, trustProxy], [8080, '::1', 'https://plans.example.com', 1]);
+  const smtpUrl = 'smtp://me@example.org:p%2Fw@mail.example.org:587/?requireTLS=true';
+  assert.equal(readSettings({ SMTP_URL: smtpUrl }).smtpUrl, smtpUrl);
   assert.equal(readSettings({ TRUST_PROXY: 'loopback, 10.0.0.0/8' }).trustProxy, 'loopback, 10.0.0.0/8');
 });
 
@@ -43,6 +45,8 @@ for (const [name, value] of [
   ['PUBLIC_URL', 'https://example.org/coach'],
   ['TRUST_PROXY', 'true'],
   ['SMTP_URL', 'user:hunter2@mail.example.org'],
+  ['SMTP_URL', 'smtp://'],
+  ['SMTP_URL', 'smtps://user:123#hunter2@mail.example.org'],
   ['MAIL_FROM', 'Coach'],
   ['GOOGLE_CLIENT_ID', 'alone'],
   ['RATE_LIMIT_SCALE', '-1'],
