@@ -14,6 +14,15 @@ const SOURCES = [
 ];
 const NOT_SOURCE = /^(\..*|node_modules|dist|test|android|ios)$/;
 
+const BUILD_ENV = {
+  ...expoEnv,
+  NODE_ENV: 'production',
+  EXPO_NO_DOTENV: '1',
+  EXPO_PUBLIC_API_URL: undefined,
+  // With live bindings, a default import runs at launch whether or not anything uses it.
+  EXPO_UNSTABLE_LIVE_BINDINGS: 'false',
+};
+
 function* sourceFiles(name) {
   const entry = fs.statSync(path.join(projectRoot, name), { throwIfNoEntry: false });
   if (entry?.isFile()) yield name;
@@ -73,7 +82,7 @@ export async function buildWebIfStale() {
       ['export', '-p', 'web', '--output-dir', staging],
       {
         cwd: appDir,
-        env: { ...expoEnv, NODE_ENV: 'production', EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: undefined },
+        env: BUILD_ENV,
         quiet: true,
       },
     );
