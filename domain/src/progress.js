@@ -15,7 +15,7 @@ export function mealsTickedOn(history, date) {
 }
 
 /** Today and later show the newest version. A past date shows what the client followed. */
-export function versionOn(history, date) {
+function versionOn(history, date) {
   const { today, versions } = history;
   if (versions.length === 0) return null;
   if (date >= today) return versions[versions.length - 1].version;

@@ -6,7 +6,7 @@ import { runStep, tool } from './programs.js';
 const NAMES = ['chromium', 'google-chrome', 'google-chrome-stable', 'chromium-browser'];
 
 /** The browser for tests and benchmarks: CHROMIUM_BIN, one on PATH, or Playwright's own. */
-export function findChromium() {
+function findChromium() {
   const folders = (process.env.PATH ?? '').split(path.delimiter);
   const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
   return (

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose from 'mongoose';
 
-export const REPLICA_SET = 'coachplan';
+const REPLICA_SET = 'coachplan';
 export const APP_USER = 'coachplan';
 
 const HOLDER = 'coachplan-holder';

@@ -10,7 +10,7 @@ export const emailSchema = textUpTo(254)
   .pipe(z.email({ pattern: z.regexes.html5Email, error: EMAIL_MESSAGE }))
   .refine((email) => /@.+\./.test(email), EMAIL_MESSAGE);
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string('Enter a password')
   .min(LIMITS.passwordMinChars, `Use at least ${LIMITS.passwordMinChars} characters`)
   .refine(
