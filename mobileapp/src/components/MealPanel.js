@@ -33,10 +33,12 @@ function MealHeading({ id, name, time, done, accent, isNext, waiting, onTick }) 
         <Icon name={iconFor(time)} color={accent.color} />
       </View>
       <View style={styles.titles}>
-        <Text variant="cardTitle">{name}</Text>
-        {when ? <Text variant="caption">{when}</Text> : null}
+        <View style={styles.words}>
+          <Text variant="cardTitle">{name}</Text>
+          {when ? <Text variant="caption">{when}</Text> : null}
+        </View>
+        {isNext ? <Pill label="Next" variant="capitals" /> : null}
       </View>
-      {isNext ? <Pill label="Next" variant="capitals" /> : null}
       <TickMark done={done} color={onTick ? accent.color : palette.divider} />
     </Touchable>
   );
@@ -74,5 +76,14 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 10 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: size.target + 4 },
   tile: { width: 40, height: 40, borderRadius: 12, alignItems: 'center', justifyContent: 'center' },
-  titles: { flex: 1 },
+  // With large text the pill moves down, so that it doesn't break the name.
+  titles: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 10,
+  },
+  words: { flexShrink: 1 },
 });
