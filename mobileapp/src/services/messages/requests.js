@@ -23,11 +23,15 @@ export function createRequests({ transport, onSignedOut }) {
   }
 
   // A proxy that cuts off an upload looks like no connection, and would keep it "sending" for ever.
-  async function askOrFail(request, isExpected) {
+  async function askOrFail(request, isExpected, isRepeat = false) {
     const outcome = await ask(request, isExpected);
     if (outcome.kind !== 'offline') return outcome;
     const probe = await ask({ method: 'GET', url: '/health' }, isOurHealth);
-    return probe.kind === 'ok' ? { kind: 'trouble', message: 'The connection was cut' } : outcome;
+    if (probe.kind !== 'ok') return outcome;
+    // The signal may have come back between the two, so only a second cut counts.
+    return isRepeat
+      ? { kind: 'trouble', message: 'The connection was cut' }
+      : askOrFail(request, isExpected, true);
   }
 
   return {

@@ -57,6 +57,23 @@ test('signal that returns unannounced is found by the lane itself', async () => 
   assert.deepEqual(await arrived(), ['Waiting']);
 });
 
+test('signal that returns just after an upload fails lets no text overtake the photo', async () => {
+  const { phone, app, arrived } = await scene();
+  phone.network.fail('offline', { times: 1, url: '/media' });
+  await Promise.all([app.photo(samplePng()), app.text('After it')]);
+  await reaches(app, []);
+  assert.deepEqual(await arrived(), ['photo', 'After it']);
+});
+
+test('an upload that is always cut off on a working line fails, and blocks nothing', async () => {
+  const { phone, app, arrived } = await scene();
+  phone.network.fail('offline', { url: '/media' });
+  await Promise.all([app.photo(samplePng()), app.text('After it')]);
+  await reaches(app, ['failed']);
+  await eventually(async () => (await arrived()).length > 0);
+  assert.deepEqual(await arrived(), ['After it']);
+});
+
 test('lost answers double neither a message nor its file', async () => {
   const { link, phone, app, arrived } = await scene();
   phone.network.fail('lostAnswer', { times: 2 });
