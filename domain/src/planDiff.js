@@ -2,6 +2,9 @@ import { WEEKDAY_NAMES } from './dates.js';
 import { formatMoney } from './money.js';
 import { optionGroupsOf } from './plan.js';
 
+const EXERCISES = { plural: 'Exercises', kind: 'exercise', nameField: 'name' };
+const PRODUCTS = { plural: 'Products', kind: 'product', nameField: 'product' };
+
 const named = (name, kind) => name.trim() || `Unnamed ${kind}`;
 const shown = (value) => String(value ?? '').trim();
 const fromTo = (before, after) => `${shown(before) || 'none'} → ${shown(after) || 'none'}`;
@@ -46,7 +49,7 @@ function diffList(say, before, after, { plural, titleOf, compare }) {
 }
 
 /** A list of rows that are known by `nameField`. `compare(was, row, name)` notes the rest of a row. */
-function diffRows(say, before, after, { plural, kind, nameField, compare }) {
+function diffRows(say, before, after, { plural, kind, nameField }, compare) {
   const titleOf = (row) => named(row[nameField], kind);
   diffList(say, before, after, {
     plural,
@@ -99,15 +102,10 @@ function diffSession(say, before, after) {
   const work = ({ sets, reps }) => [shown(sets), shown(reps)].filter(Boolean).join(' × ');
   const rest = ({ restSec }) => (restSec === null ? '' : `${restSec} s`);
   say.value('Name', before.name, after.name);
-  diffRows(say, before.exercises, after.exercises, {
-    plural: 'Exercises',
-    kind: 'exercise',
-    nameField: 'name',
-    compare(was, exercise, name) {
-      say.value(name, work(was), work(exercise));
-      say.value(`${name}, rest`, rest(was), rest(exercise));
-      say.prose(`${name}, how-to`, was.howTo, exercise.howTo);
-    },
+  diffRows(say, before.exercises, after.exercises, EXERCISES, (was, exercise, name) => {
+    say.value(name, work(was), work(exercise));
+    say.value(`${name}, rest`, rest(was), rest(exercise));
+    say.prose(`${name}, how-to`, was.howTo, exercise.howTo);
   });
 }
 
@@ -131,17 +129,12 @@ function diffDayType(say, before, after) {
 function diffShopping(say, before, after) {
   const price = ({ priceCents }, currency) => (priceCents === null ? '' : formatMoney(priceCents, currency));
   say.value('Currency', before.currency, after.currency);
-  diffRows(say, before.shopItems, after.shopItems, {
-    plural: 'Products',
-    kind: 'product',
-    nameField: 'product',
-    compare(was, item, name) {
-      for (const field of ['store', 'brand', 'quantity', 'barcode']) {
-        say.value(`${name}, ${field}`, was[field], item[field]);
-      }
-      if (was.priceCents === item.priceCents) return;
-      say.value(`${name}, price`, price(was, before.currency), price(item, after.currency));
-    },
+  diffRows(say, before.shopItems, after.shopItems, PRODUCTS, (was, item, name) => {
+    for (const field of ['store', 'brand', 'quantity', 'barcode']) {
+      say.value(`${name}, ${field}`, was[field], item[field]);
+    }
+    if (was.priceCents === item.priceCents) return;
+    say.value(`${name}, price`, price(was, before.currency), price(item, after.currency));
   });
 }
 

@@ -4,10 +4,11 @@ import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { palette, size } from '../../constants/theme.js';
 import { MealEditor } from './MealEditor.js';
-import { AddProseButton, PlanField, ProseField, RowErrors } from './PlanField.js';
+import { NameRow } from './NameRow.js';
+import { AddProseButton, ProseField } from './PlanField.js';
 import { WorkoutEditor } from './WorkoutEditor.js';
 import { useDraftState, useEditor, usePartIds } from './editorContext.js';
-import { AddButton, ButtonRow, FieldRow, MenuButton, useFieldWidths } from './rowParts.js';
+import { AddButton, ButtonRow } from './rowParts.js';
 
 function Weekday({ dayTypeId, weekday }) {
   const editor = useEditor();
@@ -36,7 +37,6 @@ function Weekday({ dayTypeId, weekday }) {
 
 export function DayTypeEditor({ id }) {
   const path = `dayTypes.${id}`;
-  const widths = useFieldWidths();
   const isNarrow = useWindowDimensions().width < 350;
   const mealIds = usePartIds(`${path}.meals`);
   const hasWorkout = useDraftState(({ plan }) =>
@@ -49,16 +49,13 @@ export function DayTypeEditor({ id }) {
           <Weekday key={name} dayTypeId={id} weekday={at + 1} />
         ))}
       </View>
-      <FieldRow menu={<MenuButton path={path} name="this day type" />}>
-        <PlanField
-          strong
-          path={`${path}.label`}
-          label="Day type name"
-          placeholder="Name, like Training day"
-          style={widths.main}
-        />
-      </FieldRow>
-      <RowErrors path={path} fields={['label', 'weekdays']} />
+      <NameRow
+        path={path}
+        name="this day type"
+        fields={['label', 'weekdays']}
+        label="Day type name"
+        placeholder="Name, like Training day"
+      />
       {mealIds.map((mealId, position) => (
         <MealEditor key={mealId} path={`${path}.meals.${mealId}`} position={position} />
       ))}

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button.js';
 import { Text } from '../../components/Text.js';
 import { mealAccent } from '../../constants/theme.js';
 import { FoldedCard, OpenCard } from './Fold.js';
+import { NameRow } from './NameRow.js';
 import { AddProseButton, PlanField, ProseField, RowErrors } from './PlanField.js';
 import { useDraftState, useEditor, useIsOpen, usePart } from './editorContext.js';
 import { AddButton, FieldRow, MenuButton, Rule, useFieldWidths } from './rowParts.js';
@@ -98,14 +99,7 @@ function OpenMeal({ path, accent }) {
   );
   return (
     <OpenCard path={path} name="this meal" accent={accent} actions={actions}>
-      <FieldRow menu={<MenuButton path={path} name="this meal" />}>
-        <PlanField
-          strong
-          path={`${path}.name`}
-          label="Meal name"
-          placeholder="Meal name"
-          style={widths.main}
-        />
+      <NameRow path={path} name="this meal" fields={['name', 'time']} label="Meal name">
         <PlanField
           path={`${path}.time`}
           label="Meal time"
@@ -113,8 +107,7 @@ function OpenMeal({ path, accent }) {
           inputMode="decimal"
           style={widths.short}
         />
-      </FieldRow>
-      <RowErrors path={path} fields={['name', 'time']} />
+      </NameRow>
       <FoodRows listPath={`${path}.items`} />
       <ProseField path={`${path}.note`} label="Note on the meal" caption="Note" style={styles.note} />
     </OpenCard>

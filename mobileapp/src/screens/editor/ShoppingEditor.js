@@ -5,9 +5,10 @@ import { Text } from '../../components/Text.js';
 import { counted } from '../../constants/wording.js';
 import { useTopFirst } from '../../hooks/useTopFirst.js';
 import { FoldedCard, FoldedRow, OpenCard } from './Fold.js';
+import { NameRow } from './NameRow.js';
 import { PlanField, RowErrors } from './PlanField.js';
 import { useDraftState, useEditor, useIsOpen, usePart, usePartIds } from './editorContext.js';
-import { AddButton, FieldRow, MenuButton, Rule, useFieldWidths } from './rowParts.js';
+import { AddButton, FieldRow, Rule, useFieldWidths } from './rowParts.js';
 
 const LIST = 'shopItems';
 
@@ -19,10 +20,7 @@ function OpenProduct({ path }) {
   const field = (key, caption) => ({ path: `${path}.${key}`, label: caption, caption, style: main });
   return (
     <View style={styles.product}>
-      <FieldRow menu={<MenuButton path={path} name="this product" />}>
-        <PlanField strong path={`${path}.product`} label="Product" placeholder="Product" style={main} />
-      </FieldRow>
-      <RowErrors path={path} fields={['product']} />
+      <NameRow path={path} name="this product" fields={['product']} label="Product" />
       <FieldRow inset>
         <PlanField {...field('store', 'Store')} />
         <PlanField {...field('brand', 'Brand')} />

@@ -2,12 +2,12 @@ import { StyleSheet } from 'react-native';
 import { palette, size } from '../../constants/theme.js';
 import { counted } from '../../constants/wording.js';
 import { FoldedCard, OpenCard } from './Fold.js';
+import { NameRow } from './NameRow.js';
 import { PlanField, RowErrors } from './PlanField.js';
 import { useIsOpen, usePart, usePartIds } from './editorContext.js';
-import { AddButton, FieldRow, MenuButton, Rule, useFieldWidths } from './rowParts.js';
+import { AddButton, FieldRow, Rule } from './rowParts.js';
 
 function ExerciseRows({ path, number }) {
-  const widths = useFieldWidths();
   const name = `exercise ${number}`;
   const field = (key, caption) => ({
     path: `${path}.${key}`,
@@ -18,15 +18,7 @@ function ExerciseRows({ path, number }) {
   return (
     <>
       <Rule />
-      <FieldRow menu={<MenuButton path={path} name={name} />}>
-        <PlanField
-          path={`${path}.name`}
-          label={`Name of ${name}`}
-          placeholder="Exercise"
-          style={widths.main}
-        />
-      </FieldRow>
-      <RowErrors path={path} fields={['name']} />
+      <NameRow path={path} name={name} label={`Name of ${name}`} placeholder="Exercise" strong={false} />
       <FieldRow inset>
         <PlanField {...field('sets', 'Sets')} inputMode="numeric" />
         <PlanField {...field('reps', 'Reps')} autoCapitalize="none" />
@@ -40,22 +32,12 @@ function ExerciseRows({ path, number }) {
 }
 
 function OpenWorkout({ path }) {
-  const widths = useFieldWidths();
   const listPath = `${path}.exercises`;
   const ids = usePartIds(listPath);
   const actions = <AddButton listPath={listPath} label="Exercise" aria-label="Add an exercise" />;
   return (
     <OpenCard path={path} name="this workout" accent={palette.darkest} actions={actions}>
-      <FieldRow menu={<MenuButton path={path} name="this workout" />}>
-        <PlanField
-          strong
-          path={`${path}.name`}
-          label="Workout name"
-          placeholder="Workout name"
-          style={widths.main}
-        />
-      </FieldRow>
-      <RowErrors path={path} fields={['name']} />
+      <NameRow path={path} name="this workout" label="Workout name" />
       {ids.map((id, at) => (
         <ExerciseRows key={id} path={`${listPath}.${id}`} number={at + 1} />
       ))}
