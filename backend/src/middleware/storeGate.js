@@ -1,6 +1,6 @@
-import mongoose from 'mongoose';
 import { unavailable } from '../errors.js';
 import { STORE_FORMAT } from '../migrations/index.js';
+import { requireConnection } from '../store/connection.js';
 import { readStoreInfo } from '../store/storeInfo.js';
 
 const PATIENCE_MS = 3000;
@@ -16,7 +16,7 @@ const storeInfoInTime = () =>
 
 /** The store's { epoch, versionFloor }. Fails quickly when it is away, or a newer server has migrated it. */
 export async function usableStore() {
-  if (mongoose.connection.readyState !== mongoose.STATES.connected) throw unavailable();
+  requireConnection();
   const store = await storeInfoInTime();
   if (store?.format !== STORE_FORMAT) throw unavailable('The server is being updated. Try again in a moment');
   if (store.restoring) throw unavailable('The server is being restored from a backup. Try again soon');
