@@ -68,6 +68,22 @@ test('a tick made offline is there after a restart, with one write waiting (case
   await expect(reopened.getByText(BANNER)).toBeHidden();
 });
 
+test('a tab that opens in the background sends the waiting ticks', async ({ server, openApp }) => {
+  const { client, page, context } = await openToday({ server, openApp });
+  await context.setOffline(true);
+  await tick(page, ['Lunch']);
+  await page.close();
+
+  await context.setOffline(false);
+  const hidden = await context.newPage();
+  await hidden.addInitScript(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    window.requestAnimationFrame = () => 0;
+  });
+  await hidden.goto('/app/');
+  await expect.poll(() => ticksOnServer(client)).toBe(1);
+});
+
 test('ticks arrive with no tap on Retry after ten minutes of timeouts (case 14)', async ({
   server,
   openApp,
