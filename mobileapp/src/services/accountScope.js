@@ -35,11 +35,22 @@ export async function openAccountScope({ token, user, storage: plainStorage, onS
   const queryClient = new QueryClient({ defaultOptions: QUERY_DEFAULTS });
   const lock = lockAcrossTabs(`cp/${user.id}`);
   const sync = createSync({ storage: plainStorage, transport, clock, newId, onSignedOut, lock });
+  // A client's own saves may push old history out of a full store. A mere copy may not.
   const storage = user.role === 'client' ? sync.storage : plainStorage;
   const userId = user.id;
   const files = createMediaFiles(userId);
-  const messages = createMessages({ userId, storage, transport, events, files, clock, newId, onSignedOut });
-  const push = createPushService({ userId, events, storage, call });
+  const messages = createMessages({
+    userId,
+    storage,
+    cache: plainStorage,
+    transport,
+    events,
+    files,
+    clock,
+    newId,
+    onSignedOut,
+  });
+  const push = createPushService({ userId, events, storage: plainStorage, call });
   const stops = [messages.close, push.unregister];
   const drafts = createDrafts({
     storage,

@@ -49,3 +49,19 @@ test('in a full store, an old month of ticks goes before a message is refused', 
   AsyncStorage.multiSet.mockImplementation(working);
   expect(await keysWith('unsent/message/')).toHaveLength(1);
 });
+
+test('a thread’s offline copy that doesn’t fit raises no alarm', async () => {
+  const { api } = await openToday();
+  await killApp();
+  await AsyncStorage.multiRemove(await keysWith('/thread'));
+  const working = AsyncStorage.multiSet.getMockImplementation();
+  const refused = jest.fn(() => Promise.reject(new Error('disk full')));
+  AsyncStorage.multiSet.mockImplementation((pairs) =>
+    pairs[0][0].includes('/thread') ? refused() : working(pairs),
+  );
+  await launchApp(api);
+  await press('tab', 'Messages');
+  AsyncStorage.multiSet.mockImplementation(working);
+  expect(refused).toHaveBeenCalled();
+  expect(screen.queryByText(/no room to save/)).toBeNull();
+});

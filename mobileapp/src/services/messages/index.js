@@ -5,12 +5,22 @@ import { createPageShelf } from './pageShelf.js';
 import { createRequests } from './requests.js';
 import { createThread } from './thread.js';
 
-/** `events` carries `wake` and the socket's events. `files` is from mediaFiles.js. */
-export function createMessages({ userId, storage, transport, events, files, clock, newId, onSignedOut }) {
+/** `events` carries `wake` and the socket's events. `files` is from mediaFiles.js. `cache` stores copies. */
+export function createMessages({
+  userId,
+  storage,
+  cache,
+  transport,
+  events,
+  files,
+  clock,
+  newId,
+  onSignedOut,
+}) {
   const changes = createEvents();
   const onChange = () => changes.emit('change');
   const requests = createRequests({ transport, onSignedOut });
-  const shelf = createPageShelf(storage);
+  const shelf = createPageShelf(cache);
   const threads = new Map();
   const watched = [];
   let isLive = false;

@@ -38,9 +38,11 @@ export function phoneOf(person, link) {
     async launch() {
       const events = createEvents();
       const signOuts = [];
+      const storage = (await openStore(phone.backend)).forAccount(person.id);
       const messages = createMessages({
         userId: person.id,
-        storage: (await openStore(phone.backend)).forAccount(person.id),
+        storage,
+        cache: storage,
         transport: phone.network.around(transportOf(person)),
         events,
         files: phone.files,
