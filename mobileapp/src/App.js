@@ -12,16 +12,23 @@ import { Toasts } from './components/Toasts.js';
 import { Unhurried } from './components/Unhurried.js';
 import { palette, paperColors } from './constants/theme.js';
 import { useLaunch } from './hooks/useLaunch.js';
+import { useRosterPrefetch } from './hooks/useRoster.js';
 import { SessionContext } from './hooks/useSession.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
 
 const PAPER_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, ...paperColors } };
 const PAPER_SETTINGS = { icon: ({ name, size, color }) => <Icon name={name} size={size} color={color} /> };
 
+function Prefetches() {
+  useRosterPrefetch();
+  return null;
+}
+
 function SignedIn({ account, scope, intakeDue }) {
   return (
     <SessionContext value={{ account, scope }}>
       <QueryClientProvider client={scope.queryClient}>
+        <Prefetches />
         <SyncBanner />
         <Unhurried>
           <MessageNotices />

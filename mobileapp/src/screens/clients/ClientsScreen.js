@@ -14,13 +14,13 @@ import { palette, size } from '../../constants/theme.js';
 import { useApiQuery } from '../../hooks/useApi.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { useLiveRefresh } from '../../hooks/useLiveRefresh.js';
+import { CLIENTS_URL, useRoster } from '../../hooks/useRoster.js';
 import { ClientRow } from './ClientRow.js';
 import { CodeList } from './CodeList.js';
 import { NewCodeSheet } from './NewCodeSheet.js';
 import { CachedDrafts, WaitingDrafts } from './DeviceDrafts.js';
 import { CODES_URL } from './codeStatus.js';
 
-const CLIENTS_URL = '/pro/clients';
 const SCREENFUL = 6;
 // Each refresh reads every client's week, so a longer list rests longer between them.
 const restMsFor = (clientCount) => 1000 * Math.ceil((clientCount + 1) / 100);
@@ -44,7 +44,7 @@ function NobodyToShow({ search }) {
 }
 
 export function ClientsScreen() {
-  const roster = useApiQuery(CLIENTS_URL);
+  const roster = useRoster();
   const codes = useApiQuery(CODES_URL);
   const [search, setSearch] = useState('');
   const [sheet, setSheet] = useState(null);

@@ -6,7 +6,8 @@ import { SearchBox } from '../../../components/SearchBox.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { Spinner } from '../../../components/Spinner.js';
 import { Text } from '../../../components/Text.js';
-import { useApiMutation, useApiQuery } from '../../../hooks/useApi.js';
+import { useApiMutation } from '../../../hooks/useApi.js';
+import { useRoster } from '../../../hooks/useRoster.js';
 import { useDraftState, useEditor } from '../editorContext.js';
 import { SheetRow } from './SheetRow.js';
 
@@ -64,7 +65,7 @@ function Sources({ clients }) {
 export function CopyPlanSheet({ onClose }) {
   const { clientId } = useEditor();
   const hasContent = useDraftState(({ plan }) => plan.dayTypes.length + plan.shopItems.length > 0);
-  const roster = useApiQuery('/pro/clients');
+  const roster = useRoster();
   const clients = roster.data?.clients.filter(
     ({ id, planVersion }) => id !== clientId && planVersion !== null,
   );
