@@ -2,8 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { oneAtATime } from '../src/store/oneAtATime.js';
+import { startTestServer } from './support/index.js';
 
-test('calls run in order and never overlap, and one that fails holds up no other', async () => {
+test('with the database away, a call fails without starting its work', async () => {
+  await assert.rejects(oneAtATime(assert.fail)(), /not available/);
+});
+
+test('calls run in order and never overlap, and one that fails holds up no other', async (t) => {
+  const server = await startTestServer();
+  t.after(() => server.stop());
   const steps = [];
   const halve = oneAtATime(async (number) => {
     steps.push(`start ${number}`);
