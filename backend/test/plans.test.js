@@ -85,7 +85,7 @@ test('repeating a publish, even at once, makes no new version', async () => {
 
 test('an incomplete or stale draft is not published', async () => {
   const { client, save, publishAt } = await linkedPair();
-  assert.deepEqual((await publishAt(0)).body.error.fields, { dayTypes: 'Add at least one day type' });
+  assert.deepEqual((await publishAt(0)).body.error.fields, { dayTypes: 'Fill in at least one day type' });
   const plan = samplePlan(randomUUID);
   plan.dayTypes[1].meals[2].name = ' ';
   await ok(save(0, plan));

@@ -33,7 +33,7 @@ export function planProblems(plan) {
     });
   };
 
-  if (plan.dayTypes.length === 0) report('dayTypes', 'Add at least one day type');
+  if (plan.dayTypes.length === 0) report('dayTypes', 'Fill in at least one day type');
   const claimed = new Set();
   plan.dayTypes.forEach((dayType, at) => {
     const path = `dayTypes.${at}`;
