@@ -5,6 +5,7 @@ import { coachedSince, dailyTraining, daysAgo } from './support/history.js';
 import {
   SAMPLE_INTAKE,
   coachedClient,
+  crowdOf,
   link,
   makeOp,
   newCode,
@@ -220,6 +221,16 @@ test('a new professional’s screens, all empty', async ({ server, openApp }) =>
   await page.route('**/pro/**', (route) => route.abort());
   await page.goto('/app/');
   await audit(page, 'Try again');
+});
+
+test('a long list of clients, its codes, and a refresh that fails', async ({ server, openApp }) => {
+  const pro = await signUpPro(server);
+  const [[client]] = await Promise.all([crowdOf(server, pro, 7), newCode(pro)]);
+  const page = await openApp(pro, STILL);
+  await auditOpened(page, 'Codes');
+  await page.route('**/pro/clients', (route) => route.fulfill({ status: 503 }));
+  await sendText(client, (await ok(client.get('/account'))).link.id);
+  await audit(page, 'This may be out of date');
 });
 
 test('Clients and a client’s page, on a laptop', async ({ server, openApp }) => {

@@ -1,4 +1,5 @@
 import { launchOptions } from '../scripts/lib/browser.js';
+import { audit } from './support/axe.js';
 import { coachedClient, expect, ok, test } from './support/index.js';
 
 // To the browser this name is another machine on the network, and so not a secure context.
@@ -20,7 +21,7 @@ test('over plain HTTP on a local network the app works, and says that offline us
   page.on('pageerror', (error) => errors.push(error.message));
   await page.goto(`http://${LAN_HOST}:${server.port}/`);
   expect(await page.evaluate(() => window.isSecureContext)).toBe(false);
-  await expect(page.getByText(/HTTPS/)).toBeVisible();
+  await audit(page, 'HTTPS');
 
   await page.getByRole('button', { name: 'Email' }).click();
   await page.getByRole('textbox', { name: 'Email' }).fill(client.email);

@@ -1,3 +1,4 @@
+import { audit } from './support/axe.js';
 import { button, signIn } from './support/controls.js';
 import { coachedClient, expect, fetchClient, offlineReady, ok, test } from './support/index.js';
 
@@ -204,7 +205,7 @@ test('a full browser store takes a tick back and says why', async ({ server, ope
     }
   });
   await meal(page, 'Lunch').click();
-  await expect(page.getByText(/no room to save/).first()).toBeVisible();
+  await audit(page, 'no room to save');
   await expect(meal(page, 'Lunch')).not.toBeChecked();
 
   await page.evaluate(() => localStorage.removeItem('filler0'));
