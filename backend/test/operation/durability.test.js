@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '@coachplan/domain';
 import { eventually, listenAs, ok, outcome, publish, sendOps, tickOp } from '../support/index.js';
-import { installation, untilGone, untilHealthy, via } from '../support/processes.js';
+import { freeze, installation, untilGone, untilHealthy, via } from '../support/processes.js';
 
 const KILLS = 20;
 const WRITERS = 4;
@@ -86,7 +86,7 @@ test('while the database hangs, requests get 503 and the web app is still served
   const { client, plan } = await site.coachedClient(server);
   const ops = [tickOp(plan, plan.dayTypes[0].meals[0], '2025-01-06')];
 
-  process.kill(site.mongodPid(), 'SIGSTOP');
+  await freeze(site.mongodPid());
   const answers = [
     server.api.get('/health'),
     client.get('/plan'),

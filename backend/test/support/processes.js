@@ -15,13 +15,21 @@ import { eventually } from './sockets.js';
 // Empty values hide any that the developer has in the environment or in .env.
 const UNSET = Object.fromEntries(SETTING_NAMES.map((name) => [name, '']));
 
-/** A killed process that nobody has reaped still answers signals, so ask `ps` about its state. */
-export async function isAlive(pid) {
+async function stateOf(pid) {
   const ps = spawn('ps', ['-o', 'stat=', '-p', String(pid)]);
-  return /^\s*[^Z\s]/.test((await ps.stdout.toArray()).join(''));
+  return (await ps.stdout.toArray()).join('').trim();
 }
 
+/** A killed process that nobody has reaped still answers signals, so ask `ps` about its state. */
+export const isAlive = async (pid) => /^[^Z]/.test(await stateOf(pid));
+
 export const untilGone = (pid) => eventually(async () => !(await isAlive(pid)));
+
+/** On a busy machine, a process's threads work on for a moment after the signal. */
+export async function freeze(pid) {
+  process.kill(pid, 'SIGSTOP');
+  await eventually(async () => (await stateOf(pid)).startsWith('T'));
+}
 
 function signalGroup(pid, signal) {
   try {
