@@ -67,14 +67,13 @@ export async function operate([name, argument, ...extra]) {
 
   const stop = new AbortController();
   stopRequested().then(() => stop.abort());
-  const report = await withDatabase(settings, async () => {
+  // After Ctrl-C a restore still needs the database, to lift its pause or finish its swap.
+  const report = await withDatabase({ ...settings, detachMongod: true }, async () => {
     if (needsData && !(await readStoreInfo())) throw noDatabase(settings);
     stop.signal.throwIfAborted();
     return command(argument, settings, stop.signal);
   }).catch((cause) => {
-    if (cause.name === 'AbortError') throw new SetupError('Stopped. Nothing was changed.');
-    // Ctrl-C also reaches a mongod that this command started.
-    throw stop.signal.aborted ? new SetupError('Stopped before the end. Run the command again.') : cause;
+    throw cause.name === 'AbortError' ? new SetupError('Stopped. Nothing was changed.') : cause;
   });
   console.log(report);
 }

@@ -16,10 +16,10 @@ const REVIVE_DELAY_MS = 1000;
 const isRunning = (child) => child.exitCode === null && child.signalCode === null;
 
 /** Spawns mongod and waits until it answers. Null if it exits first: its port or folder may be in use. */
-async function launch(binary, folder, port, signal) {
-  const child = spawnMongod(binary, folder, port);
+async function launch(options, signal) {
+  const child = spawnMongod(options);
   while (isRunning(child) && !signal.aborted) {
-    const holder = await holdMongod(folder, port, 250);
+    const holder = await holdMongod(options.folder, options.port, 250);
     if (holder) return holder;
     await sleep(25);
   }
@@ -28,7 +28,7 @@ async function launch(binary, folder, port, signal) {
 }
 
 /** Joins the mongod that has this folder open, or starts one: on `fixedPort` if given, else where it can. */
-async function joinOrLaunch({ folder, mongodBin, fixedPort, signal }) {
+async function joinOrLaunch({ folder, mongodBin, detached, fixedPort, signal }) {
   for (let spawns = 0; spawns < MAX_SPAWNS && !signal.aborted; spawns += 1) {
     let freePort = null;
     for (const port of fixedPort ? [fixedPort] : folder.ports.list()) {
@@ -44,7 +44,7 @@ async function joinOrLaunch({ folder, mongodBin, fixedPort, signal }) {
     const port = fixedPort ?? freePort ?? (await tryPort());
     // Recorded first, so that a mongod left behind by a kill can always be found.
     folder.ports.add(port);
-    const holder = await launch(binary, folder, port, signal);
+    const holder = await launch({ binary, folder, port, detached }, signal);
     if (holder) return { holder, port };
     await sleep(250 * spawns);
   }
@@ -99,11 +99,12 @@ function isFolderLocked(folder) {
 
 /**
  * Runs MongoDB on loopback with its data in `dataDir`, sharing it with any other process that uses the
- * same folder, and starts it again if it dies.
+ * same folder, and starts it again if it dies. With `detachMongod`, Ctrl-C doesn't reach it.
  */
-export async function startLocalMongod({ dataDir, mongodBin }) {
+export async function startLocalMongod({ dataDir, mongodBin, detachMongod = false }) {
   const folder = openMongodFolder(dataDir);
-  const first = await bringUp({ folder, mongodBin });
+  const options = { folder, mongodBin, detached: detachMongod };
+  const first = await bringUp(options);
   const { port } = first;
   let { holder } = first;
   let revival = null;
@@ -114,7 +115,7 @@ export async function startLocalMongod({ dataDir, mongodBin }) {
     if (stopping) return;
     logger.warn('The database is not answering: starting it again');
     const lost = holder;
-    ({ holder } = await bringUp({ folder, mongodBin, fixedPort: port }));
+    ({ holder } = await bringUp({ ...options, fixedPort: port }));
     watch();
     await lost.close();
   }

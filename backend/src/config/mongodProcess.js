@@ -8,8 +8,11 @@ export const APP_USER = 'coachplan';
 
 const HOLDER = 'coachplan-holder';
 
-/** Starts mongod in this process group. It writes to its log file, so it can outlive a killed server. */
-export function spawnMongod(binary, folder, port) {
+/**
+ * Starts mongod in this process group, unless `detached`. It writes to its log file, so it can outlive
+ * a killed server.
+ */
+export function spawnMongod({ binary, folder, port, detached }) {
   const flags = {
     dbpath: folder.dbPath,
     port,
@@ -37,7 +40,7 @@ export function spawnMongod(binary, folder, port) {
     ...Object.entries(parameters).map(([name, value]) => `--setParameter=${name}=${value}`),
   ];
   const log = fs.openSync(folder.logFile, 'a', 0o600);
-  const child = spawn(binary, args, { stdio: ['ignore', log, log] });
+  const child = spawn(binary, args, { stdio: ['ignore', log, log], detached });
   fs.closeSync(log);
   child.unref();
   return child;

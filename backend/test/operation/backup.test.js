@@ -174,3 +174,21 @@ test('Ctrl-C before the swap calls a restore off, and the server carries on', as
   assert.deepEqual(await ended, { code: 1, stdout: '', stderr: 'Stopped. Nothing was changed.\n' });
   assert.equal(await outcome(newcomer.get('/account')), '200');
 });
+
+test('Ctrl-C calls a restore off with no server running too, and leaves no database running', async (t) => {
+  const site = installation(t);
+  const first = await site.start();
+  const file = path.join(site.dataDir, 'good.backup');
+  await succeeds(site.operator('backup', file));
+  const newcomer = await signUpClient(first);
+  await first.signalAlone('SIGTERM');
+
+  const { child, ended } = site.run('scripts/operator.js', ['restore', file]);
+  const mongod = await eventually(site.mongodPid);
+  await site.withDb((db) => eventually(() => db.collection('storeinfo').findOne({ restoring: true })));
+  // A terminal signals the whole process group.
+  process.kill(-child.pid, 'SIGINT');
+  assert.deepEqual(await ended, { code: 1, stdout: '', stderr: 'Stopped. Nothing was changed.\n' });
+  await untilGone(mongod);
+  assert.equal(await outcome(via(await site.start(), newcomer).get('/account')), '200');
+});

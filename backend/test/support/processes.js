@@ -43,8 +43,11 @@ function signalGroup(pid, signal) {
 export function installation(t, sharedEnv = {}) {
   const dataDir = fs.mkdtempSync(path.join(tmpdir(), 'coachplan-test-'));
   const groups = [];
+  const lockFile = path.join(dataDir, 'db/files/mongod.lock');
+  const mongodPid = () => (fs.existsSync(lockFile) ? Number(fs.readFileSync(lockFile, 'utf8')) : 0);
   t.after(() => {
-    for (const pid of groups) signalGroup(pid, 'SIGKILL');
+    // A mongod that the operator's command started leads a group of its own.
+    for (const pid of [...groups, mongodPid()].filter(Boolean)) signalGroup(pid, 'SIGKILL');
     fs.rmSync(dataDir, { recursive: true, force: true, maxRetries: 10 });
   });
 
@@ -115,7 +118,7 @@ export function installation(t, sharedEnv = {}) {
     start,
     operator,
     coachedClient,
-    mongodPid: () => Number(fs.readFileSync(path.join(dataDir, 'db/files/mongod.lock'), 'utf8')),
+    mongodPid,
     mongodPort: () => Number(fs.readdirSync(path.join(dataDir, 'db/ports'))[0]),
   };
 }
