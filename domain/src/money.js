@@ -49,10 +49,10 @@ export function parsePrice(text, currency) {
 
   const readsGrouped = grouped && !(plain && decimals === 3);
   const units = readsGrouped ? grouped[1].replace(/\D/g, '') : plain[1];
-  const fraction = ((readsGrouped ? grouped[3] : plain[2]) ?? '').replace(/0+$/, '');
-  if (fraction.length > decimals) {
+  const fraction = (readsGrouped ? grouped[3] : plain[2]) ?? '';
+  if (/[1-9]/.test(fraction.slice(decimals))) {
     return { error: `${currency} prices have ${decimals === 0 ? 'no' : `at most ${decimals}`} decimals` };
   }
-  const value = Number(units + fraction.padEnd(decimals, '0'));
+  const value = Number(units + fraction.slice(0, decimals).padEnd(decimals, '0'));
   return value <= MAX_PRICE_CENTS ? { value } : { error: 'That price is too high' };
 }

@@ -17,7 +17,7 @@ function upTo(limit, value) {
 
 const line = (limit) => (text) => {
   // Joined up, a pasted list of foods would pass for one.
-  const lines = text.trim().split(/\s*[\n\r\u2028]\s*/).length;
+  const lines = text.split(/[\n\r\u2028]/).filter((part) => part.trim()).length;
   if (lines > 1) return { error: `This has ${lines} lines. A field holds one`, showsAtOnce: true };
   return upTo(limit, text.replace(/\s+/g, ' ').trim());
 };

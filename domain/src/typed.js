@@ -35,7 +35,7 @@ const UNIT_SPELLINGS = {
 export function parseAmount(text, range, { whole = false } = {}) {
   const tidy = tidyText(text).toLowerCase();
   if (tidy === '') return { value: null };
-  const [, digits, unit] = /^(-?(?:\d+[.,]?\d*|[.,]\d+))\s*([^\d.,]*)\.?$/.exec(tidy) ?? [];
+  const [, digits, unit] = /^(-?(?:\d+(?:[.,]\d*)?|[.,]\d+))\s*([^\s\d.,][^\d.,]*)?\.?$/.exec(tidy) ?? [];
   if (!digits) return { error: whole ? 'Enter a whole number' : 'Enter one number, like 72.4 or 72,4' };
   if (unit && !UNIT_SPELLINGS[range.unit].test(unit)) return { error: `Enter this in ${range.unit}` };
   if (whole && /[.,]\d{3}|[.,]\d*[1-9]/.test(digits)) return { error: 'Enter a whole number' };

@@ -58,6 +58,18 @@ test('a list pasted into one field is kept as it is, and named for what it is', 
   );
 });
 
+test('a very long paste is read, or refused with its cause', () => {
+  const [spaces, zeros] = [' ', '0'].map((character) => character.repeat(100_000));
+  assert.equal(fieldText(typeInto(draft, `${item}.food`, `Wild${spaces}rice`), `${item}.food`), 'Wild rice');
+  for (const [path, text, error] of [
+    [`${exercise}.sets`, `1${zeros}x1`, 'Enter a whole number'],
+    [`${exercise}.sets`, `1${spaces}1`, 'Enter a whole number'],
+    [`${product}.priceCents`, `1.${zeros}1`, 'EUR prices have at most 2 decimals'],
+  ]) {
+    assert.equal(typeInto(draft, path, text).unread[path].error, error);
+  }
+});
+
 test('whatever is typed, the plan fits the schema, and text that it can’t hold is kept and blocks publishing', () => {
   const paths = [
     price,
