@@ -2,6 +2,7 @@ import { LIMITS } from '@coachplan/domain';
 import mongoose from 'mongoose';
 import { logger } from '../config/logger.js';
 import { ApiError, badRequest, notFound, tooLarge, unavailable } from '../errors.js';
+import { isConnected } from '../store/connection.js';
 
 const { mongo } = mongoose;
 
@@ -22,7 +23,7 @@ const isDatabaseAway = (error) =>
   AWAY_ERRORS.some((kind) => error instanceof kind) ||
   (error instanceof mongo.MongoError &&
     (AWAY_CODES.has(error.code) || error.hasErrorLabel('TransientTransactionError'))) ||
-  mongoose.connection.readyState !== mongoose.STATES.connected;
+  !isConnected();
 
 /** The answer for any error. One that nobody expected is logged. */
 export function toApiError(error, where) {
