@@ -161,34 +161,37 @@ test('a restore that is killed leaves the server refusing requests, and can be r
   assert.deepEqual((await ok(client.get('/plan'))).plan, plan);
 });
 
-test('Ctrl-C before the swap calls a restore off, and the server carries on', async (t) => {
+/** A running server with a backup `file`, and a `newcomer` whom a restore of it would lose. */
+async function pastItsBackup(t) {
   const site = installation(t);
   const server = await site.start();
   const file = path.join(site.dataDir, 'good.backup');
   await succeeds(site.operator('backup', file));
-  const newcomer = await signUpClient(server);
+  return { site, server, file, newcomer: await signUpClient(server) };
+}
+
+const CALLED_OFF = { code: 1, stdout: '', stderr: 'Stopped. Nothing was changed.\n' };
+
+test('Ctrl-C before the swap calls a restore off, and the server carries on', async (t) => {
+  const { site, server, file, newcomer } = await pastItsBackup(t);
 
   const { child, ended } = site.run('scripts/operator.js', ['restore', file]);
   await eventually(async () => (await server.api.get('/health')).status === 503);
   child.kill('SIGINT');
-  assert.deepEqual(await ended, { code: 1, stdout: '', stderr: 'Stopped. Nothing was changed.\n' });
+  assert.deepEqual(await ended, CALLED_OFF);
   assert.equal(await outcome(newcomer.get('/account')), '200');
 });
 
 test('Ctrl-C calls a restore off with no server running too, and leaves no database running', async (t) => {
-  const site = installation(t);
-  const first = await site.start();
-  const file = path.join(site.dataDir, 'good.backup');
-  await succeeds(site.operator('backup', file));
-  const newcomer = await signUpClient(first);
-  await first.signalAlone('SIGTERM');
+  const { site, server, file, newcomer } = await pastItsBackup(t);
+  await server.signalAlone('SIGTERM');
 
   const { child, ended } = site.run('scripts/operator.js', ['restore', file]);
   const mongod = await eventually(site.mongodPid);
   await site.withDb((db) => eventually(() => db.collection('storeinfo').findOne({ restoring: true })));
   // A terminal signals the whole process group.
   process.kill(-child.pid, 'SIGINT');
-  assert.deepEqual(await ended, { code: 1, stdout: '', stderr: 'Stopped. Nothing was changed.\n' });
+  assert.deepEqual(await ended, CALLED_OFF);
   await untilGone(mongod);
   assert.equal(await outcome(via(await site.start(), newcomer).get('/account')), '200');
 });
